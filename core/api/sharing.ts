@@ -1,0 +1,3 @@
+import type { EndpointTable } from './definition.ts';
+
+export const sharingEndpoints = {} satisfies EndpointTable;
