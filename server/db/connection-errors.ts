@@ -1,0 +1,30 @@
+import pg from 'pg';
+
+export function getErrorCode(error: unknown): string | null {
+  return error instanceof Error && 'code' in error && typeof error.code === 'string'
+    ? error.code
+    : null;
+}
+
+function suggestFix(error: unknown, role: string, database: string): string {
+  const message = error instanceof Error ? error.message : '';
+  const code = getErrorCode(error);
+  if (code === '42501')
+    return `Allow the role to create databases: sudo -u postgres psql -c 'ALTER ROLE "${role}" CREATEDB'`;
+  if (code === '3D000') return `Create the database: createdb ${database}`;
+  if (code === '28P01' || /password/i.test(message)) {
+    return `Put the role's password in the address: export DATABASE_URL=postgres://${role}:PASSWORD@HOST:5432/${database}`;
+  }
+  if (code === '28000') return `Create the role: sudo -u postgres createuser --createdb ${role}`;
+  return 'Start PostgreSQL (Homebrew: brew services start postgresql@17; Debian: sudo service postgresql start), or set DATABASE_URL to a running server.';
+}
+
+/** Names the address that was tried, without its password, and the command that fixes the error. */
+export function describeConnectionError(databaseUrl: string, error: unknown): string {
+  if (getErrorCode(error) === 'ERR_INVALID_URL' || !/^postgres(ql)?:\/\//.test(databaseUrl)) {
+    return 'DATABASE_URL is not a valid address. Use the form postgres://ROLE:PASSWORD@HOST:5432/DATABASE.';
+  }
+  const { host, port, user = '', database = '' } = new pg.Client({ connectionString: databaseUrl });
+  const cause = (error instanceof Error && error.message) || getErrorCode(error);
+  return `Cannot use PostgreSQL at ${host}:${port} (database "${database}", role "${user}"): ${cause}.\n${suggestFix(error, user, database)}`;
+}

@@ -1,0 +1,36 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { sql, type Kysely } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import type { DB } from './row-types.ts';
+
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../migrations');
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const migrations: Record<string, Migration> = {};
+  for (const fileName of await readdir(MIGRATIONS_DIRECTORY)) {
+    if (!fileName.endsWith('.sql')) continue;
+    migrations[fileName] = {
+      async up(db) {
+        await sql
+          .raw(await readFile(path.join(MIGRATIONS_DIRECTORY, fileName), 'utf8'))
+          .execute(db);
+      },
+    };
+  }
+  return migrations;
+}
+
+/** Applies pending migrations in one transaction. Concurrent callers wait for the first. */
+export async function migrateDatabase(db: Kysely<DB>): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    await sql`SET LOCAL lock_timeout = 0; SET LOCAL statement_timeout = 0`.execute(transaction);
+    // Kysely creates its own tables before it takes its lock, which races on an empty database.
+    await sql`SELECT pg_advisory_xact_lock(hashtext('migrations'))`.execute(transaction);
+    const { error } = await new Migrator({
+      db: transaction,
+      provider: { getMigrations },
+    }).migrateToLatest();
+    if (error) throw new Error('Database migration failed', { cause: error });
+  });
+}

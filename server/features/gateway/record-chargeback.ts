@@ -1,0 +1,66 @@
+import { getSmallerAmount, subtractMoney, toMoney, ZERO_AMOUNT } from '@vanity/core/rules/money';
+import { PAID_ORDER_STATUSES } from '@vanity/core/rules/orders';
+import { RefusalError } from '@vanity/core/rules/refusal';
+import type { Transaction } from '../../db/transaction.ts';
+import type { Chargeback } from '../../ports.ts';
+import { openDispute } from '../../steps/disputes.ts';
+import { getOrderBalance, postToLedger } from '../../steps/ledger.ts';
+import { lockOrder } from '../../steps/locks.ts';
+
+/**
+ * Debits the seller's share of the order, then the fee. A chargeback of a payment that no order
+ * kept is a loss, which the refund job offsets if that payment's refund has not been sent.
+ */
+export async function recordChargeback(tx: Transaction, chargeback: Chargeback): Promise<void> {
+  const payment = await tx.db
+    .selectFrom('payments')
+    .select(['id', 'orderId'])
+    .where('method', '=', 'card')
+    .where('reference', '=', chargeback.paymentRef)
+    .executeTakeFirst();
+  // The event overtook its payment's event. The refusal makes the gateway deliver it again.
+  if (!payment) throw new RefusalError('unknown_payment');
+  const locked = await lockOrder(tx, payment.orderId);
+  const { order } = locked;
+
+  const amount = toMoney(chargeback.amount);
+  const isOrderPayment =
+    order.paymentRef === chargeback.paymentRef && PAID_ORDER_STATUSES.includes(order.status);
+  const sellerAccount = order.status === 'completed' ? 'seller_payable' : 'held';
+  const recoverableAmount = isOrderPayment ? amount : ZERO_AMOUNT;
+  const sellerShare = getSmallerAmount(
+    recoverableAmount,
+    await getOrderBalance(tx, order.id, sellerAccount),
+  );
+  const feeShare = getSmallerAmount(
+    subtractMoney(recoverableAmount, sellerShare),
+    await getOrderBalance(tx, order.id, 'fees'),
+  );
+  const lossAmount = subtractMoney(subtractMoney(amount, sellerShare), feeShare);
+
+  const inserted = await tx.db
+    .insertInto('chargebacks')
+    .values({
+      reference: chargeback.chargebackRef,
+      paymentId: payment.id,
+      amount,
+      lossAmount,
+      createdAt: tx.getNow(),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('reference')
+    .executeTakeFirst();
+  if (!inserted) return;
+  await postToLedger(
+    tx,
+    'chargeback',
+    order,
+    [
+      { debit: sellerAccount, credit: 'gateway', amount: sellerShare },
+      { debit: 'fees', credit: 'gateway', amount: feeShare },
+      { debit: 'losses', credit: 'gateway', amount: lossAmount },
+    ],
+    inserted.reference,
+  );
+  if (isOrderPayment) await openDispute(tx, locked, 'chargeback');
+}

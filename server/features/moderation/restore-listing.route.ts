@@ -1,0 +1,36 @@
+import { RefusalError, requireFound } from '@vanity/core/rules/refusal';
+import { getEntry } from '../../db/expressions.ts';
+import { defineTransactionRoute } from '../../define.ts';
+import { lockListing, lockUsers } from '../../steps/locks.ts';
+import { recordDecision } from '../../steps/moderation-log.ts';
+import { notifyUsers } from '../../steps/notify.ts';
+import { findInvolvedUserIds } from './involved-users.ts';
+import { restoreListings } from './restore-listings.ts';
+
+export default defineTransactionRoute(
+  'POST /v1/moderation/listings/:id/restore',
+  async (tx, { id, user, body }) => {
+    const { sellerId } = requireFound(
+      await tx.db.selectFrom('listings').select('sellerId').where('id', '=', id).executeTakeFirst(),
+    );
+    const seller = getEntry(await lockUsers(tx, [sellerId]), sellerId);
+    const listing = await lockListing(tx, id);
+    const involvedUserIds = await findInvolvedUserIds(tx, listing);
+    await recordDecision(tx, {
+      moderatorId: user.id,
+      action: 'restore_listing',
+      reason: body.reason,
+      targetId: id,
+      number: listing,
+      involvedUserIds,
+    });
+    if (listing.status !== 'hidden') throw new RefusalError('already_done');
+    if (seller.status === 'suspended' || seller.deletedAt)
+      throw new RefusalError('seller_unavailable');
+    await restoreListings(tx, seller, [listing]);
+    await notifyUsers(tx, [
+      { userId: sellerId, kind: 'listing_restored', refId: id, number: listing },
+    ]);
+    return {};
+  },
+);

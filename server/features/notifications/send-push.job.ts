@@ -1,0 +1,110 @@
+import { NOTIFICATION_KINDS } from '@vanity/core/rules/notifications';
+import { addDuration, MINUTE_MS, SECOND_MS } from '@vanity/core/rules/time';
+import { sql, type Selectable } from 'kysely';
+import type { Context } from '../../context.ts';
+import { getIds, isAnyOf } from '../../db/expressions.ts';
+import type { Notifications } from '../../db/row-types.ts';
+import { defineJob } from '../../define.ts';
+import type { PushMessage, PushSender } from '../../ports.ts';
+import { JOB_BATCH_SIZE } from '../../steps/batches.ts';
+import { TRANSLATORS } from '../../translators.ts';
+import { toNotification } from '../../views/notifications.ts';
+
+const MAX_ATTEMPT_COUNT = 6;
+const RECEIPT_CHECK_DELAY_MS = 15 * MINUTE_MS;
+
+type NotificationRow = Selectable<Notifications>;
+
+/** Claims due rows by scheduling their next attempt, with exponential backoff. */
+function claimNotifications({ db, getNow }: Context): Promise<NotificationRow[]> {
+  const now = getNow();
+  const dueIds = db
+    .selectFrom('notifications')
+    .select('id')
+    .where('pushDueAt', '<=', now)
+    .orderBy('pushDueAt')
+    .limit(JOB_BATCH_SIZE)
+    .forNoKeyUpdate()
+    .skipLocked();
+  return db
+    .updateTable('notifications')
+    .set({
+      pushAttemptCount: sql`push_attempt_count + 1`,
+      pushDueAt: sql`CASE WHEN push_attempt_count + 1 < ${MAX_ATTEMPT_COUNT}
+        THEN ${now}::timestamptz + interval '30 seconds' * 2 ^ push_attempt_count END`,
+    })
+    .where('id', 'in', dueIds)
+    .returningAll()
+    .execute();
+}
+
+async function buildDeliveries(
+  { db }: Context,
+  rows: NotificationRow[],
+): Promise<{ notificationId: string; message: PushMessage }[]> {
+  const devices = await db
+    .selectFrom('deviceTokens')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'token', 'locale', 'mutedPushGroups'])
+    .where(
+      isAnyOf(
+        'userId',
+        rows.map(({ userId }) => userId),
+      ),
+    )
+    .execute();
+  const devicesByUser = Map.groupBy(devices, ({ userId }) => userId);
+  return rows.flatMap((row) => {
+    const { pushGroup } = NOTIFICATION_KINDS[row.kind];
+    return (devicesByUser.get(row.userId) ?? [])
+      .filter(({ mutedPushGroups }) => pushGroup === null || !mutedPushGroups.includes(pushGroup))
+      .map(({ token, locale }) => {
+        const { kind, refId, title, body } = toNotification(row, TRANSLATORS[locale]);
+        return { notificationId: row.id, message: { token, kind, refId, title, body } };
+      });
+  });
+}
+
+async function pushNotifications(
+  context: Context,
+  pushSender: PushSender,
+  rows: NotificationRow[],
+): Promise<void> {
+  const { db } = context;
+  const deliveries = await buildDeliveries(context, rows);
+  const results =
+    deliveries.length > 0
+      ? await pushSender.sendMessages(deliveries.map(({ message }) => message))
+      : [];
+
+  const finishedIds = new Set(getIds(rows));
+  const unregisteredTokens = [];
+  const receipts = [];
+  const checkDueAt = addDuration(context.getNow(), RECEIPT_CHECK_DELAY_MS);
+  for (const [index, { notificationId, message }] of deliveries.entries()) {
+    const result = results[index];
+    if (result?.status === 'unregistered') unregisteredTokens.push(message.token);
+    else if (result?.status !== 'accepted') finishedIds.delete(notificationId);
+    else if (result.receiptId)
+      receipts.push({ id: result.receiptId, token: message.token, checkDueAt });
+  }
+  await db
+    .updateTable('notifications')
+    .set({ pushDueAt: null })
+    .where(isAnyOf('id', [...finishedIds]))
+    .execute();
+  await db.deleteFrom('deviceTokens').where(isAnyOf('token', unregisteredTokens)).execute();
+  if (receipts.length > 0) await db.insertInto('pushReceipts').values(receipts).execute();
+}
+
+export default defineJob(SECOND_MS, async (context) => {
+  const rows = await claimNotifications(context);
+  const { pushSender } = context.ports;
+  if (pushSender && rows.length > 0)
+    await pushNotifications(
+      context,
+      pushSender,
+      rows.toSorted((first, second) => first.sequence - second.sequence),
+    );
+  return rows.length;
+});

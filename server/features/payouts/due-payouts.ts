@@ -1,0 +1,33 @@
+import type { Money } from '@vanity/core/rules/money';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+
+/** Selects each payable balance, less the proceeds of orders that are disputed or not yet due. */
+export function selectDuePayouts({ db, getNow }: Context) {
+  const now = getNow();
+  // Credits are negative, so adding the withheld entries subtracts them.
+  const dueAmount = sql<Money>`payable + (
+    SELECT coalesce(sum(entry.amount), 0)
+    FROM (
+      SELECT id FROM orders
+      WHERE seller_id = users.id AND status = 'completed' AND payout_due_at > ${now}
+      UNION SELECT id FROM orders WHERE seller_id = users.id AND is_disputed
+    ) AS withheld
+    JOIN ledger_entries AS entry ON entry.order_id = withheld.id AND entry.account = 'seller_payable')`;
+  return db
+    .selectFrom('sellerBalances')
+    .innerJoin('users', 'users.id', 'sellerId')
+    .select([
+      'users.id',
+      'sellerBalances.sequence',
+      'displayName as sellerName',
+      'iban',
+      'accountName',
+      dueAmount.as('amount'),
+    ])
+    .where('payable', '>', '0')
+    .where('status', '=', 'active')
+    .where('iban', 'is not', null)
+    .where('payoutsPausedUntil', '<=', now)
+    .where(dueAmount, '>', '0');
+}

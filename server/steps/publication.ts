@@ -1,0 +1,55 @@
+import type { ListingValues, SaleTerms } from '@vanity/core/forms/listing-form';
+import { AUCTION_REMINDER_LEAD_MS, FIXED_PRICE_LIFETIME_MS } from '@vanity/core/rules/limits';
+import { getNumberKey, type VanityNumber } from '@vanity/core/rules/numbers';
+import { detectPatterns } from '@vanity/core/rules/patterns';
+import { toAccountPhone } from '@vanity/core/rules/phone';
+import { assertAllowed, type Refusal } from '@vanity/core/rules/refusal';
+import { addDuration, type Timestamp } from '@vanity/core/rules/time';
+import { isAnyOf } from '../db/expressions.ts';
+import type { Transaction } from '../db/transaction.ts';
+import type { UserRow } from '../views/users.ts';
+import { checkContactVerified } from './account-checks.ts';
+
+/** Returns validated form values together with the columns that are derived from them. */
+export function getContentColumns(values: ListingValues) {
+  return { ...values, numberKey: getNumberKey(values), patterns: detectPatterns(values) };
+}
+
+export function getDeadlineColumns({ endsAt }: SaleTerms, listedAt: Timestamp, now: Timestamp) {
+  if (endsAt === null)
+    return { expiresAt: addDuration(listedAt, FIXED_PRICE_LIFETIME_MS), reminderDueAt: null };
+  const reminderDueAt = addDuration(endsAt, -AUCTION_REMINDER_LEAD_MS);
+  return { expiresAt: null, reminderDueAt: reminderDueAt > now ? reminderDueAt : null };
+}
+
+export function checkCanPublishNumber(
+  { settings }: Transaction,
+  seller: UserRow,
+  number: VanityNumber,
+): Refusal | null {
+  if (!settings.tradedTypes.includes(number.type))
+    return { code: 'type_not_traded', field: 'type' };
+  const isOnlySignInMethod =
+    seller.passwordHash === null && seller.phone === toAccountPhone(number.value);
+  return isOnlySignInMethod ? { code: 'sign_in_number_listed', field: 'value' } : null;
+}
+
+/** Records that a locked seller is publishing, and returns the `numberKeys` they have proved they own. */
+export async function beginPublication(
+  tx: Transaction,
+  seller: UserRow,
+  numberKeys: string[],
+): Promise<Set<string>> {
+  if (numberKeys.length === 0) return new Set();
+  assertAllowed(checkContactVerified(tx, seller));
+  const now = tx.getNow();
+  await tx.db.updateTable('users').set({ lastListedAt: now }).where('id', '=', seller.id).execute();
+  const verified = await tx.db
+    .selectFrom('verifiedOwners')
+    .select('numberKey')
+    .where('userId', '=', seller.id)
+    .where(isAnyOf('numberKey', numberKeys))
+    .where('expiresAt', '>', now)
+    .execute();
+  return new Set(verified.map((row) => row.numberKey));
+}
