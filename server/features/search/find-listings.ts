@@ -45,7 +45,7 @@ function buildExactCondition({
 }
 
 function buildConditions(query: SearchQuery, { term, ...text }: SearchText): RawBuilder<unknown>[] {
-  const conditions = [query.status === 'sold' ? sql`status = 'sold'` : sql`is_searchable`];
+  const conditions = [sql`search_status = ${query.status ?? 'active'}`];
   for (const column of ['type', 'saleMode', 'region', 'plateCode', 'ownerVerified'] as const) {
     if (query[column]) conditions.push(sql`${sql.ref(column)} = ${query[column]}`);
   }

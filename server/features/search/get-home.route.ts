@@ -10,7 +10,7 @@ const RECENT_SELLER_COUNT = 100;
 export default defineRoute('GET /v1/home', async (context, { user }) => {
   const { db } = context;
   const endingSoon = await selectListings(context)
-    .where('isSearchable', '=', true)
+    .where('searchStatus', '=', 'active')
     .where('endsAt', '>', context.getNow())
     .orderBy('endsAt')
     .orderBy('id')

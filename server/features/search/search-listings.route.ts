@@ -17,7 +17,7 @@ export default defineRoute('GET /v1/listings', async (context, { query, user, tr
   } catch (error) {
     if (error instanceof RefusalError || query.cursor) throw error;
     context.reportError(error, user?.id);
-    const searchable = selectListings(context).where('isSearchable', '=', true);
+    const searchable = selectListings(context).where('searchStatus', '=', 'active');
     const { items } = await fetchListingPage(
       context,
       query.type ? searchable.where('type', '=', query.type) : searchable,

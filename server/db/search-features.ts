@@ -1,0 +1,157 @@
+import type { VanityNumber } from '@vanity/core/rules/numbers';
+import type { SearchQuery } from '@vanity/core/rules/search';
+import type { SearchText } from '@vanity/core/rules/search-text';
+import type { ListingColumns } from './listing-rows.ts';
+
+// A feature is a fact about a listing, such as `contains:77` or `region:dubai`. A listing that
+// matches a search has all the features of that search. The converse does not hold.
+// Stored tokens are hashes of these strings, so a change here needs a migration that resets them.
+
+/** The feature of every listing. */
+export const UNIVERSAL_FEATURE = 'listing';
+
+/** How many digits, counted from each edge of a number, have features for their position. */
+const EDGE_DEPTHS = { start: 5, end: 7 };
+type Edge = keyof typeof EDGE_DEPTHS;
+
+const MAX_AFFIX_LENGTH = 4;
+const NGRAM_LENGTH = 3;
+const MIN_SHAPE_LENGTH = 4;
+const MASK_LETTER_COUNT = 3;
+
+/** Returns the characters next to `edge`, outermost first. */
+function readFromEdge(text: string, edge: Edge): string {
+  const characters = edge === 'start' ? text : text.split('').reverse().join('');
+  return characters.slice(0, EDGE_DEPTHS[edge]);
+}
+
+function getNgrams(digits: string, length: number): string[] {
+  const ngrams = [];
+  for (let end = length; end <= digits.length; end++) ngrams.push(digits.slice(end - length, end));
+  return ngrams;
+}
+
+/** Returns the runs of one digit that n-grams cannot tell apart, such as 7777 and 77777. */
+function getLongRuns(text: string): string[] {
+  return text.match(/(\d)\1{3,}/g) ?? [];
+}
+
+/** Replaces each character with the index of its first occurrence: 1221 and XYYX both give 0110. */
+function getShape(text: string): string {
+  return text.replace(/./g, (character) => String(text.indexOf(character)));
+}
+
+function getValueEdgeFeatures(value: string, edge: Edge): string[] {
+  const digits = readFromEdge(value, edge);
+  const features = [];
+  for (let index = 0; index < digits.length; index++) {
+    const affix = digits.slice(0, index + 1);
+    if (affix.length <= MAX_AFFIX_LENGTH) features.push(`${edge}:${affix}`);
+    if (affix.length >= MIN_SHAPE_LENGTH && new Set(affix).size <= MASK_LETTER_COUNT)
+      features.push(`${edge}_shape:${getShape(affix)}`);
+    if (index > 0) features.push(`${edge}_digit:${index}:${digits[index]}`);
+    for (let earlierIndex = 0; earlierIndex < index; earlierIndex++) {
+      if (digits[earlierIndex] === digits[index])
+        features.push(`${edge}_equal:${earlierIndex}:${index}`);
+    }
+  }
+  return features;
+}
+
+function getNumberFeatures({ type, value }: VanityNumber): string[] {
+  const runPrefixes = getLongRuns(value).flatMap((run) =>
+    Array.from(run.slice(NGRAM_LENGTH), (_, index) => run.slice(index)),
+  );
+  const substrings = [...getNgrams(value, 2), ...getNgrams(value, NGRAM_LENGTH), ...runPrefixes];
+  return [
+    ...substrings.map((substring) => `contains:${substring}`),
+    ...getValueEdgeFeatures(value, 'start'),
+    ...getValueEdgeFeatures(value, 'end'),
+    ...(type === 'plate' ? [] : ['phone']),
+  ];
+}
+
+/** Returns the features of the filters that are set, rarest first. */
+function getFilterFeatures(
+  filters: Partial<Record<keyof SearchQuery, string | number | boolean | null>>,
+): string[] {
+  return (
+    ['plateCode', 'pattern', 'ownerVerified', 'region', 'digitCount', 'type', 'saleMode'] as const
+  ).flatMap((name) => (filters[name] ? `${name}:${filters[name]}` : []));
+}
+
+export function getListingFeatures(listing: ListingColumns): string[] {
+  return [
+    ...getNumberFeatures(listing),
+    ...getFilterFeatures(listing),
+    ...listing.patterns.map((pattern) => `pattern:${pattern}`),
+    `digitCount:${listing.value.length}`,
+    UNIVERSAL_FEATURE,
+  ];
+}
+
+/** Omits the features that the others imply, since each one costs a pass over its index entries. */
+function getMaskEdgeFeatures(mask: string, edge: Edge): string[] {
+  const [characters = ''] = readFromEdge(mask, edge).split('*');
+  const [digits = ''] = characters.split(/\D/);
+  const [letters = ''] = characters.split(/[^XYZ]/);
+  const affix = digits.slice(0, MAX_AFFIX_LENGTH);
+  const shape = letters.length >= MIN_SHAPE_LENGTH ? getShape(letters) : '';
+  const features = [];
+  if (affix) features.push(`${edge}:${affix}`);
+  if (shape) features.push(`${edge}_shape:${shape}`);
+  for (let index = affix.length + shape.length; index < characters.length; index++) {
+    const character = characters.charAt(index);
+    const firstIndex = characters.indexOf(character);
+    if (/\d/.test(character)) features.push(`${edge}_digit:${index}:${character}`);
+    else if (character !== '?' && firstIndex < index)
+      features.push(`${edge}_equal:${firstIndex}:${index}`);
+  }
+  return features;
+}
+
+/** `mask` covers the whole number. */
+function getMaskFeatures(mask: string): string[] {
+  const withoutAffixes = mask.replace(/^\d{1,4}(?!\d)|(?<!\d)\d{1,4}$/g, '');
+  const ngrams = (withoutAffixes.match(/\d{2,}/g) ?? []).flatMap((digits) =>
+    getNgrams(digits, Math.min(digits.length, NGRAM_LENGTH)),
+  );
+  // Phone numbers share their first digits, so the features near the end are the rarer ones.
+  return [
+    ...[...getLongRuns(withoutAffixes), ...ngrams.reverse()].map((digits) => `contains:${digits}`),
+    ...getMaskEdgeFeatures(mask, 'end'),
+    ...getMaskEdgeFeatures(mask, 'start'),
+  ];
+}
+
+function getTermFeatureSets(term: SearchText['term']): string[][] {
+  if (!term) return [[]];
+  if (term.kind === 'digits') {
+    const plate = term.numericCodePlate;
+    const substringFeatures = getMaskFeatures(`*${term.digits}*`);
+    if (!plate) return [substringFeatures];
+    const plateFilters = { plateCode: plate.plateCode, digitCount: plate.value.length };
+    return [
+      substringFeatures,
+      [...getMaskFeatures(`*${plate.value}*`), ...getFilterFeatures(plateFilters)],
+    ];
+  }
+  if (term.mask.includes('*')) return [getMaskFeatures(term.mask)];
+  const endFeatures = getMaskFeatures(`*${term.mask}`);
+  return [
+    [...endFeatures, 'phone'],
+    [...endFeatures, `digitCount:${term.mask.length}`],
+  ];
+}
+
+/** Every match of the search has all the features of at least one of the returned sets. */
+export function getSearchFeatureSets(query: SearchQuery, text: SearchText): string[][] {
+  const filterFeatures = [
+    ...getFilterFeatures(text),
+    ...getFilterFeatures(query),
+    ...(query.prefix ? getMaskFeatures(`${query.prefix}*`) : []),
+  ];
+  return getTermFeatureSets(text.term).map((termFeatures) => [
+    ...new Set([...termFeatures, ...filterFeatures]),
+  ]);
+}
