@@ -1,9 +1,7 @@
-import { selectListings } from '../../db/listing-rows.ts';
 import { defineRoute } from '../../define.ts';
 import { fetchListingPage } from '../../views/listings.ts';
+import { selectOwnListings } from './own-listings.ts';
 
-export default defineRoute('GET /v1/me/listings', (context, { user, query }) => {
-  let listings = selectListings(context).where('sellerId', '=', user.id);
-  if (query.status) listings = listings.where('status', '=', query.status);
-  return fetchListingPage(context, listings, query, user);
-});
+export default defineRoute('GET /v1/me/listings', (context, { user, query }) =>
+  fetchListingPage(context, selectOwnListings(context, user.id, query), query, user),
+);

@@ -1,0 +1,48 @@
+import type { ListingValues, SaleTerms } from '@vanity/core/forms/listing-form';
+import { parseAmount } from '@vanity/core/rules/money';
+import { isRefusal, type Refusal } from '@vanity/core/rules/refusal';
+import type { DateParser } from '../../spreadsheets/dates.ts';
+import type { RowCells, TableRow } from '../../spreadsheets/parse-table.ts';
+import { checkLettersIntact, findSaleModeByName, normalizeCell } from './cell-values.ts';
+import { parseRowNumber, type RowNumber } from './parse-row-number.ts';
+
+const AMOUNT_FIELDS = ['price', 'startBid', 'reserve', 'minIncrement'] as const;
+
+/** Holds only the fields whose cells are filled, so that a blank cell never erases anything. */
+export type RowContent = Partial<SaleTerms & Pick<ListingValues, 'description'>>;
+
+export interface ListingRowInput {
+  line: number;
+  number: RowNumber | Refusal;
+  content: RowContent | Refusal;
+  /** From an export's ID column. Empty if the row has none. */
+  listingId: string;
+}
+
+function parseRowContent(cells: RowCells, parseDate: DateParser): RowContent | Refusal {
+  const content: RowContent = cells.description ? { description: cells.description } : {};
+  const saleModeText = normalizeCell(cells.saleMode);
+  if (saleModeText) {
+    const saleMode = findSaleModeByName(saleModeText);
+    if (!saleMode) return { code: 'unknown_sale_mode', field: 'saleMode', text: saleModeText };
+    content.saleMode = saleMode;
+  }
+  for (const field of [...AMOUNT_FIELDS, 'endsAt'] as const) {
+    const text = normalizeCell(cells[field]);
+    if (text === '') continue;
+    const value = field === 'endsAt' ? parseDate(text) : parseAmount(text);
+    if (isRefusal(value)) return { ...value, field };
+    content[field] = value;
+  }
+  return content;
+}
+
+export function parseListingRow(row: TableRow, parseDate: DateParser): ListingRowInput {
+  const { line, cells } = row;
+  return {
+    line,
+    number: row.refusal ?? checkLettersIntact(cells) ?? parseRowNumber(cells),
+    content: row.refusal ?? parseRowContent(cells, parseDate),
+    listingId: normalizeCell(cells.listingId).toLowerCase(),
+  };
+}

@@ -1,0 +1,106 @@
+import { columnHeaderTexts } from '@vanity/core/locales/spreadsheets';
+import type { ImportField } from '@vanity/core/rules/imports';
+import { normalizeName } from '@vanity/core/rules/regions';
+import { normalizeTypedText } from '@vanity/core/rules/typed-text';
+import { HEADER_SEARCH_ROW_COUNT, type SheetRow } from './sheet.ts';
+
+export type TableField = ImportField | 'soldOn';
+
+/** The field of each column by index, or null for a column that is ignored. */
+export type ColumnMapping = (TableField | null)[];
+
+type HeaderSpellings = Partial<Record<TableField, string[]>>;
+
+// "No." is usually a serial number, and "Notes" and "Cost" are often private, so none is listed.
+// prettier-ignore
+const PRIMARY_SPELLINGS: HeaderSpellings = {
+  type: ['Number type', 'نوع الرقم'],
+  region: ['Emirates', 'Emirate name', 'Region', 'Plate source', 'مصدر اللوحة'],
+  plateCode: ['Plate code', 'Letter', 'Plate letter', 'الرمز', 'الكود', 'الحرف', 'رمز اللوحة', 'فئة اللوحة', 'كود اللوحة'],
+  value: ['Numbers', 'Num', 'Plate number', 'Plate no', 'Plate num', 'Number plate', 'الأرقام', 'رقم اللوحة'],
+  saleMode: ['Sale type', 'نوع البيع'],
+  price: ['Prices', 'Asking price', 'Sale price', 'Selling price', 'Sold price', 'Fixed price', 'سعر البيع', 'السعر المطلوب'],
+  startBid: ['Start bid', 'Opening bid', 'Starting price', 'Start price', 'السعر الافتتاحي'],
+  reserve: ['Reserve price'],
+  minIncrement: ['Increment', 'Min increment', 'Minimum increment', 'الحد الأدنى للزيادة'],
+  endsAt: ['Ends at', 'Ends', 'End date', 'End time', 'تاريخ الانتهاء'],
+};
+
+/** Less specific headers, which count only if no column has a primary spelling of the field. */
+// prettier-ignore
+const SECONDARY_SPELLINGS: HeaderSpellings = {
+  type: ['Kind'],
+  region: ['City', 'المدينة', 'المنطقة'],
+  plateCode: ['Category', 'Series', 'Prefix', 'المفتاح'],
+  value: [
+    'Value', 'Plate', 'Plates', 'Phone', 'Phone number', 'Phone no', 'Mobile', 'Mobile number', 'Mobile no',
+    'اللوحة', 'الهاتف', 'رقم الهاتف', 'رقم الجوال', 'رقم الموبايل',
+  ],
+  saleMode: ['Mode'],
+  price: ['Amount', 'Ask', 'Asking', 'Final price', 'AED', 'المبلغ', 'الثمن', 'المطلوب'],
+  description: ['Details', 'Desc', 'التفاصيل'],
+  soldOn: ['Date', 'Sold on', 'Sold at', 'Date sold', 'Auction date', 'التاريخ'],
+};
+
+/** Drops punctuation, the Arabic article and a dirham suffix, so "Price (AED)" equals "price". */
+function normalizeHeader(header: string): string {
+  return normalizeName(normalizeTypedText(header.normalize('NFKC')))
+    .replace(/[()[\]:*#,/"]/g, '')
+    .replace(/^ال|(?<=.)((in)?(aed|dhs|dirhams?)|(بال)?درهم|دا)$/g, '');
+}
+
+function indexSpellings(
+  fields: readonly TableField[],
+  getSpellings: (field: TableField) => string[],
+): Map<string, TableField> {
+  return new Map(
+    fields.flatMap((field) =>
+      getSpellings(field).map((spelling) => [normalizeHeader(spelling), field] as const),
+    ),
+  );
+}
+
+export type HeaderMapper = (cells: string[]) => ColumnMapping;
+
+export function createHeaderMapper(fields: readonly TableField[]): HeaderMapper {
+  const primaryFields = indexSpellings(fields, (field) => [
+    ...Object.values(columnHeaderTexts[field]),
+    ...(PRIMARY_SPELLINGS[field] ?? []),
+  ]);
+  const secondaryFields = indexSpellings(fields, (field) => SECONDARY_SPELLINGS[field] ?? []);
+  return (cells) => {
+    const headers = cells.map(normalizeHeader);
+    const primaryMapping = headers.map((header) => primaryFields.get(header) ?? null);
+    return headers.map((header, index) => {
+      const field = secondaryFields.get(header);
+      return field && !primaryMapping.includes(field) ? field : (primaryMapping[index] ?? null);
+    });
+  };
+}
+
+export interface Header {
+  /** The header's index in the sheet's rows, or -1 if the sheet starts with data. */
+  rowIndex: number;
+  mapping: ColumnMapping;
+  fieldCount: number;
+}
+
+function hasNumericCell({ cells }: SheetRow): boolean {
+  return cells.some((cell) => /^\+?\d[\d ,.-]*$/.test(normalizeTypedText(cell)));
+}
+
+/** Selects the row that names the most fields or, if none does, the row above the first number. */
+export function findHeader(rows: SheetRow[], mapHeaders: HeaderMapper): Header {
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const firstDataIndex = Math.max(0, topRows.findIndex(hasNumericCell));
+  let header: Header = { rowIndex: firstDataIndex - 1, mapping: [], fieldCount: 0 };
+  for (const [rowIndex, row] of topRows.entries()) {
+    const mapping = mapHeaders(row.cells);
+    const fieldCount = new Set(mapping.filter((field) => field !== null)).size;
+    // "Plate" or "Mobile" beside a number is a type cell in a data row.
+    const isDataRow = fieldCount < 2 && hasNumericCell(row);
+    if (isDataRow && header.fieldCount >= 2) break;
+    if (!isDataRow && fieldCount > header.fieldCount) header = { rowIndex, mapping, fieldCount };
+  }
+  return header;
+}
