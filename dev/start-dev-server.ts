@@ -44,6 +44,8 @@ const DEV_SETTINGS = {
   },
   termsUrl: null,
   privacyUrl: null,
+  iosApp: null,
+  androidApp: null,
   logLevel: 'warn',
 } satisfies Partial<ServerSettings>;
 

@@ -14,7 +14,7 @@ export interface Context {
   log: Logger;
   getNow: () => Timestamp;
   /** Logs an unexpected error and sends it to the `ErrorReporter`. */
-  reportError: (error: unknown, userId?: string | null) => void;
+  reportError: (error: unknown, userId?: string | null, requestId?: string) => void;
 }
 
 /** Returns a getter for in-memory state that is created once for each server instance. */

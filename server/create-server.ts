@@ -20,7 +20,12 @@ export interface Server {
 
 export async function createServer(settings: ServerSettings, ports: Ports): Promise<Server> {
   const { db, pool } = await connectDatabase(settings.databaseUrl, settings.databasePoolSize);
-  await migrateDatabase(db);
+  try {
+    await migrateDatabase(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
 
   const log = pino({ level: settings.logLevel, serializers: LOG_SERIALIZERS });
   const context: Context = {
@@ -30,9 +35,9 @@ export async function createServer(settings: ServerSettings, ports: Ports): Prom
     ports,
     log,
     getNow: () => ports.clock.getNow(),
-    reportError: (cause, userId = null) => {
+    reportError: (cause, userId = null, requestId) => {
       const error = cause instanceof Error ? cause : new Error(String(cause));
-      log.error({ err: error, userId }, 'Unexpected error');
+      log.error({ err: error, userId, reqId: requestId }, 'Unexpected error');
       ports.errorReporter?.reportError(error, userId);
     },
   };

@@ -30,5 +30,8 @@ export interface ServerSettings {
   rateLimits: Record<RateLimitName, RateLimit>;
   termsUrl: string | null;
   privacyUrl: string | null;
+  /** The phone apps that may open this site's links. */
+  iosApp: { teamId: string; bundleId: string } | null;
+  androidApp: { packageName: string; certificateFingerprints: string[] } | null;
   logLevel: LevelWithSilent;
 }

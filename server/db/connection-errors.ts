@@ -1,9 +1,28 @@
 import pg from 'pg';
 
+/** Connection exceptions, exhausted resources, shutdowns, timeouts and a demoted primary. */
+const UNAVAILABLE_SQLSTATE = /^(08|53|57|55P03|55000|25006)/;
+const NETWORK_ERROR_CODE = /^(ECONN|ENET|EHOST|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+/** pg and pg-pool give these errors no code. */
+const LOST_CONNECTION_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+
 export function getErrorCode(error: unknown): string | null {
   return error instanceof Error && 'code' in error && typeof error.code === 'string'
     ? error.code
     : null;
+}
+
+/** Returns true if the same query may succeed later, as opposed to being faulty. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE.test(error.code ?? '');
+  if (!(error instanceof Error)) return false;
+  return (
+    // A stopped server removes its Unix socket, so connecting fails with ENOENT.
+    ('syscall' in error && error.syscall === 'connect') ||
+    NETWORK_ERROR_CODE.test(getErrorCode(error) ?? '') ||
+    LOST_CONNECTION_MESSAGE.test(error.message)
+  );
 }
 
 function suggestFix(error: unknown, role: string, database: string): string {

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
+import { StartupError } from './connection.ts';
 import type { DB } from './row-types.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../migrations');
@@ -31,6 +32,8 @@ export async function migrateDatabase(db: Kysely<DB>): Promise<void> {
       db: transaction,
       provider: { getMigrations },
     }).migrateToLatest();
-    if (error) throw new Error('Database migration failed', { cause: error });
+    if (!error) return;
+    const cause = error instanceof Error ? error.message : JSON.stringify(error);
+    throw new StartupError(`Database migration failed and was rolled back: ${cause}`);
   });
 }

@@ -1,5 +1,6 @@
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { SECOND_MS } from '@vanity/core/rules/time';
+import ipaddr from 'ipaddr.js';
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
@@ -29,6 +30,13 @@ function createLimiter({ settings, pool }: Context, name: RateLimitName): RateLi
   });
 }
 
+/** One IPv6 subscriber holds a whole /64 network, so its addresses count as one subject. */
+function normalizeSubject(subject: string): string {
+  if (!ipaddr.IPv6.isValid(subject)) return subject;
+  const address = ipaddr.process(subject);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
 /** Call this outside transactions: it takes its own connection from the pool. */
 export async function consumeRateLimit(
   context: Context,
@@ -39,7 +47,7 @@ export async function consumeRateLimit(
   const limiter = limiters.get(name) ?? createLimiter(context, name);
   limiters.set(name, limiter);
   try {
-    await limiter.consume(createKeyedHash(context, 'rate-limit', subject));
+    await limiter.consume(createKeyedHash(context, 'rate-limit', normalizeSubject(subject)));
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new RefusalError('rate_limited', {

@@ -1,17 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
 import { RefusalError } from '@vanity/core/rules/refusal';
+import { MINUTE_MS } from '@vanity/core/rules/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
+import { isDatabaseUnavailable } from '../db/connection-errors.ts';
 import type { Route } from '../define.ts';
+import { registerApiDocs } from './api-docs.ts';
+import { registerAppLinks } from './app-links.ts';
+import { registerTextCompression } from './compression.ts';
 import { convertErrorToRefusal, convertIssueToRefusal, sendRefusal } from './refusals.ts';
 import { registerRoute } from './register-route.ts';
+import { registerSecurityHeaders } from './security-headers.ts';
 import { registerWebApp } from './web-app.ts';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+/** Long enough to receive the largest photo over a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Without this, `close` waits for the keep-alive timeout of each connection that was busy. */
+function registerConnectionDraining(http: FastifyInstance): void {
+  let isClosing = false;
+  http.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  http.addHook('onSend', (_request, reply, payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done(null, payload);
+  });
+}
 
 export async function createHttpServer(
   context: Context,
@@ -22,11 +40,20 @@ export async function createHttpServer(
     loggerInstance,
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     trustProxy: (_address, hop) => hop < context.settings.trustedProxyCount,
     frameworkErrors: (_error, request, reply) =>
       void sendRefusal(request, reply, { code: 'invalid_request' }),
   });
   http.decorateRequest('user', null);
+  http.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
+  registerSecurityHeaders(http, context.settings);
+  registerTextCompression(http);
+  registerConnectionDraining(http);
 
   http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
     const result = schema.safeParse(input ?? {}, { reportInput: true });
@@ -50,20 +77,17 @@ export async function createHttpServer(
   });
   http.setErrorHandler((error, request, reply) => {
     const refusal = convertErrorToRefusal(error);
-    if (!refusal) context.reportError(error, request.user?.id);
-    return sendRefusal(request, reply, refusal ?? { code: 'internal_error' });
+    if (refusal) return sendRefusal(request, reply, refusal);
+    context.reportError(error, request.user?.id, request.id);
+    const code = isDatabaseUnavailable(error) ? 'service_unavailable' : 'internal_error';
+    return sendRefusal(request, reply, { code });
   });
   http.setNotFoundHandler((request, reply) => sendRefusal(request, reply, { code: 'not_found' }));
 
   await http.register(multipart);
-  await http.register(swagger, {
-    openapi: {
-      info: { title: 'Vanity Number Marketplace', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await registerApiDocs(http);
   for (const route of routes) await registerRoute(http, context, route);
+  registerAppLinks(http, context.settings);
   await registerWebApp(http, context);
   return http;
 }
