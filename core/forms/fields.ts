@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { isRefusal, type Refusal } from '../rules/refusal.ts';
+import { normalizeTypedText } from '../rules/typed-text.ts';
 
 export type FieldRefusals = Record<string, Refusal>;
 
@@ -14,10 +15,19 @@ export function toJoiResult<Value>(
   return isRefusal(result) ? helpers.error('any.invalid', { refusal: result }) : result;
 }
 
+const BLANK_TEXT = Joi.any().custom((value: unknown, helpers) =>
+  isBlank(value) ? value : helpers.error('any.invalid'),
+);
+
+export function isBlank(value: unknown): boolean {
+  if (typeof value === 'string') return normalizeTypedText(value) === '';
+  return value === null || value === undefined;
+}
+
 /** A text field that `parse` converts. Blank text and null count as absent. */
 export function defineTextField(parse: (text: string) => unknown): Joi.StringSchema {
   return Joi.string()
-    .empty(Joi.valid('', null))
+    .empty(BLANK_TEXT)
     .custom((text: string, helpers) => toJoiResult(parse(text), helpers));
 }
 

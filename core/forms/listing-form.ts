@@ -14,7 +14,13 @@ import { isRefusal, type Refusal } from '../rules/refusal.ts';
 import { DEFAULT_REGION, REGIONS } from '../rules/regions.ts';
 import { toTimestamp, type Timestamp } from '../rules/time.ts';
 import { countCharacters } from '../rules/typed-text.ts';
-import { defineTextField, validateForm, type FieldRefusals, type FormResult } from './fields.ts';
+import {
+  defineTextField,
+  isBlank,
+  validateForm,
+  type FieldRefusals,
+  type FormResult,
+} from './fields.ts';
 
 export interface SaleTerms {
   saleMode: SaleMode;
@@ -130,7 +136,7 @@ export function validateListingForm(
   }
   if (!mode.isDraft) {
     for (const field of REQUIRED_TERMS[input.saleMode]) {
-      if (!input[field]) refusals[field] = { code: 'required', field };
+      if (isBlank(input[field])) refusals[field] = { code: 'required', field };
     }
     const endRefusal =
       values?.endsAt && mode.auctionStart && checkAuctionEnd(values.endsAt, mode.auctionStart);

@@ -48,7 +48,8 @@ export function decideRevision(
   if (hasChangedNumber && listing.status !== 'draft')
     return { code: 'number_locked', field: 'value' };
   const hasChangedTerms = SALE_TERM_FIELDS.some((field) => values[field] !== listing[field]);
-  return (
-    (hasChangedTerms ? checkCanChangeTerms(listing, now) : null) ?? { values, hasChangedTerms }
-  );
+  if (!hasChangedTerms || activation) return { values, hasChangedTerms };
+  // An expired auction keeps its bids until it is relisted, so its terms stay fixed too.
+  if (listing.bidCount > 0) return { code: 'listing_has_bids' };
+  return checkCanChangeTerms(listing, now) ?? { values, hasChangedTerms };
 }

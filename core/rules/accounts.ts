@@ -6,7 +6,7 @@ import {
   ONE_TIME_CODE_LENGTH,
 } from './limits.ts';
 import type { Refusal } from './refusal.ts';
-import { compactTypedText, countCharacters } from './typed-text.ts';
+import { compactTypedText, countCharacters, normalizeTypedText } from './typed-text.ts';
 
 export const CONTACT_MODES = ['chat', 'chat_phone', 'none'] as const;
 export type ContactMode = (typeof CONTACT_MODES)[number];
@@ -22,9 +22,11 @@ export interface Buyer {
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
+/** In a name, these would reorder the text that surrounds it. */
+const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 export function parseEmail(text: string): string | Refusal {
-  const email = text.trim().toLowerCase();
+  const email = normalizeTypedText(text).toLowerCase();
   const isValid = email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
   return isValid ? email : { code: 'invalid_email' };
 }
@@ -40,7 +42,7 @@ export function parseNewPassword(password: string): string | Refusal {
 }
 
 export function parseDisplayName(text: string): string | Refusal {
-  const name = text.replace(/\s+/g, ' ').trim();
+  const name = text.replace(DIRECTION_CONTROLS, '').replace(/\s+/g, ' ').trim();
   const isValid =
     countCharacters(compactTypedText(name)) >= MIN_DISPLAY_NAME_LENGTH &&
     countCharacters(name) <= MAX_DISPLAY_NAME_LENGTH;

@@ -43,7 +43,9 @@ export function parseNumberValue(type: NumberType, text: string): string | Refus
   }
   const stripped = stripPhonePunctuation(compactText);
   if (stripped === null) return { code: 'digits_only' };
-  const digits = toUaeNationalForm(stripped) ?? stripped.replace('+', '');
+  // The plus sign is not stored, so it must not affect the result: edits parse the stored value.
+  const typedDigits = stripped.replace('+', '');
+  const digits = toUaeNationalForm(typedDigits) ?? typedDigits;
   return checkDigitCount(type, digits) ?? digits;
 }
 

@@ -2,9 +2,12 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import type { Refusal } from './refusal.ts';
 import { compactTypedText } from './typed-text.ts';
 
+/** Toll-free, shared-cost and premium numbers, which are dialled without the trunk prefix 0. */
+const SERVICE_NUMBER_PATTERN = /^(800\d{2,9}|[4679]00\d{6})$/;
+
 /** Returns the digits with an optional leading `+`, or null if `text` has other characters. */
 export function stripPhonePunctuation(text: string): string | null {
-  const stripped = compactTypedText(text).replace(/[-\u2010-\u2013()]/g, '');
+  const stripped = compactTypedText(text).replace(/[-\u2010-\u2015\u2212()]/g, '');
   return /^\+?\d{1,20}$/.test(stripped) ? stripped : null;
 }
 
@@ -17,9 +20,10 @@ function parseValidPhone(text: string) {
 export function toUaeNationalForm(text: string): string | null {
   const phone = parseValidPhone(text);
   if (phone?.country !== 'AE') return null;
-  // Mobiles and landlines are dialled with the trunk prefix 0; 600 and 800 numbers are not.
-  const hasTrunkPrefix = /^(5\d{8}|[2-4679]\d{7})$/.test(phone.nationalNumber);
-  return hasTrunkPrefix ? `0${phone.nationalNumber}` : phone.nationalNumber;
+  const { nationalNumber } = phone;
+  if (SERVICE_NUMBER_PATTERN.test(nationalNumber)) return nationalNumber;
+  // The minimal metadata also accepts unassigned ranges, such as 077 777 7777.
+  return isUaeNationalForm(`0${nationalNumber}`) ? `0${nationalNumber}` : null;
 }
 
 export function isUaeNationalForm(digits: string): boolean {
@@ -35,8 +39,8 @@ export function parseAccountPhone(text: string): string | Refusal {
   const stripped = stripPhonePunctuation(text);
   const phone = stripped === null ? null : parseValidPhone(stripped);
   if (!phone) return { code: 'invalid_phone' };
-  const nationalForm = toUaeNationalForm(phone.number);
-  if (nationalForm === null) return phone.number;
+  if (phone.country !== 'AE') return phone.number;
+  const nationalForm = `0${phone.nationalNumber}`;
   return isUaeMobile(nationalForm) ? nationalForm : { code: 'phone_not_mobile' };
 }
 

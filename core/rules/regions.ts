@@ -1,3 +1,5 @@
+import { normalizeTypedText } from './typed-text.ts';
+
 export const REGIONS = [
   'abu_dhabi',
   'dubai',
@@ -53,12 +55,12 @@ const REGION_SPELLINGS: Record<Region, string[]> = {
 
 /** Removes the differences that do not change a name: case, separators, hamza and diacritics. */
 export function normalizeName(name: string): string {
-  return name
+  return normalizeTypedText(name)
     .toLowerCase()
     .replace(/[أإآ]/g, 'ا')
     .replace(/ة/g, 'ه')
     .replace(/[ىی]/g, 'ي')
-    .replace(/[\u064b-\u0655]|[\s_.'’\u0640\u200e\u200f-]/g, '');
+    .replace(/[\u064b-\u0655]|[\s_.'’\u0640-]/g, '');
 }
 
 const REGION_BY_NAME = new Map(

@@ -12,7 +12,7 @@ export function normalizeTypedText(text: string): string {
     .replace(/٫/g, '.')
     .replace(/[٬،]/g, ',')
     .replace(/؟/g, '?')
-    .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
+    .replace(/[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
