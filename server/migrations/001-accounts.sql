@@ -100,6 +100,8 @@ CREATE TABLE notifications (
   read boolean NOT NULL DEFAULT false,
   push_due_at timestamptz,
   push_attempt_count int NOT NULL DEFAULT 0,
+  -- The device tokens that a retry skips because an earlier attempt reached them.
+  pushed_tokens text[],
   created_at timestamptz NOT NULL
 );
 CREATE INDEX notifications_user ON notifications (user_id, sequence);

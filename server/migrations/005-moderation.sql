@@ -49,6 +49,8 @@ CREATE INDEX ownership_proofs_queue ON ownership_proofs (sequence) WHERE status 
 CREATE TABLE verified_owners (
   number_key text COLLATE "C" PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users,
+  -- Set by an upheld claim, so that the displaced seller cannot list the number again first.
+  reserved_until timestamptz,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX verified_owners_user ON verified_owners (user_id);

@@ -67,15 +67,11 @@ export async function createListings(
 ): Promise<(ListingRow | Refusal)[]> {
   const results = inputs.map((input) => buildListing(tx, seller, input, shouldPublish));
   const listings = results.filter((result): result is ListingRow => !isRefusal(result));
-  if (shouldPublish) {
-    const verifiedKeys = await beginPublication(
-      tx,
-      seller,
-      listings.map(({ numberKey }) => numberKey),
-    );
-    for (const listing of listings) listing.ownerVerified = verifiedKeys.has(listing.numberKey);
-  }
-  const insertedIds = await insertListings(tx, listings);
+  const publishedKeys = shouldPublish ? listings.map(({ numberKey }) => numberKey) : [];
+  const { verifiedKeys, reservedKeys } = await beginPublication(tx, seller, publishedKeys);
+  for (const listing of listings) listing.ownerVerified = verifiedKeys.has(listing.numberKey);
+  const unreservedListings = listings.filter(({ numberKey }) => !reservedKeys.has(numberKey));
+  const insertedIds = await insertListings(tx, unreservedListings);
   for (const listing of listings) {
     if (listing.photos.length > 0 && insertedIds.has(listing.id)) await attachPhotos(tx, listing);
   }

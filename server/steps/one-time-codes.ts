@@ -10,8 +10,9 @@ import { RefusalError } from '@vanity/core/rules/refusal';
 import { addDuration } from '@vanity/core/rules/time';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { runIdempotentTransaction, type Idempotency } from '../db/idempotency.ts';
 import { consumeRateLimit } from '../db/rate-limits.ts';
-import { runTransaction, type Transaction } from '../db/transaction.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { CodeSender } from '../ports.ts';
 import { createKeyedHash } from '../signing.ts';
 import { callOutsideService } from './outside-services.ts';
@@ -24,19 +25,26 @@ interface CodeScope {
   userId?: string;
 }
 
+interface Redemption extends CodeScope {
+  code: string;
+  idempotency?: Idempotency | null;
+}
+
 function hashScope(context: Context, { purpose, recipient, userId }: CodeScope): string {
   return createKeyedHash(context, 'code-scope', purpose, recipient, userId ?? null);
 }
 
 function selectSender(
   { ports, settings }: Context,
-  recipient: string,
+  { purpose, recipient }: CodeScope,
 ): { sender: CodeSender; to: string } {
   if (recipient.includes('@')) return { sender: ports.emailSender, to: recipient };
   if (!ports.smsSender) throw new RefusalError('sms_unavailable');
   const to = toE164(recipient);
   if (!settings.smsCountryCodes.some((countryCode) => to.startsWith(`+${countryCode}`))) {
-    throw new RefusalError('phone_country_unsupported', { field: 'phone' });
+    throw new RefusalError('phone_country_unsupported', {
+      field: purpose === 'ownership' ? 'value' : 'phone',
+    });
   }
   return { sender: ports.smsSender, to };
 }
@@ -47,7 +55,7 @@ export async function sendOneTimeCode(
   scope: CodeScope,
   { translate }: Translator,
 ): Promise<void> {
-  const { sender, to } = selectSender(context, scope.recipient);
+  const { sender, to } = selectSender(context, scope);
   await consumeRateLimit(context, 'codePerRecipient', to);
   const code = String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
   const scopeHash = hashScope(context, scope);
@@ -73,8 +81,7 @@ export async function sendOneTimeCode(
 /** Runs `work` in the transaction that consumes the code, so a refusal leaves the code usable. */
 export async function redeemOneTimeCode<Result>(
   context: Context,
-  scope: CodeScope,
-  code: string,
+  { code, idempotency = null, ...scope }: Redemption,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const scopeHash = hashScope(context, scope);
@@ -89,8 +96,8 @@ export async function redeemOneTimeCode<Result>(
     .where('expiresAt', '>', context.getNow())
     .returning('codeHash')
     .executeTakeFirst();
-  if (stored?.codeHash !== codeHash) throw invalidCodeError;
-  return runTransaction(context, async (tx) => {
+  return runIdempotentTransaction(context, idempotency, async (tx) => {
+    if (stored?.codeHash !== codeHash) throw invalidCodeError;
     const { numDeletedRows } = await tx.db
       .deleteFrom('oneTimeCodes')
       .where('scopeHash', '=', scopeHash)

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { MAX_PHOTO_PIXELS, UNATTACHED_PHOTO_LIFETIME_MS } from '@vanity/core/rules/limits';
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { addDuration } from '@vanity/core/rules/time';
 import sharp from 'sharp';
 import type { Context } from '../context.ts';
 import { isAnyOf } from '../db/expressions.ts';
+import { runIdempotentTransaction, type Idempotency } from '../db/idempotency.ts';
 import type { PhotoKind } from '../db/row-types.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { callOutsideService } from './outside-services.ts';
@@ -47,23 +48,35 @@ async function normalizePhoto(content: Buffer): Promise<Buffer> {
 /** Returns the photo's id. The photo is deleted later unless a listing or a proof takes it. */
 export async function storePhoto(
   context: Context,
-  ownerId: string,
-  kind: PhotoKind,
-  content: Buffer,
+  { ownerId, kind, content }: { ownerId: string; kind: PhotoKind; content: Buffer },
+  idempotency: Idempotency | null,
 ): Promise<string> {
   const jpeg = await normalizePhoto(content);
-  const id = randomUUID();
+  // The request hash of a multipart request does not cover its file.
+  const uploadIdempotency = idempotency && {
+    ...idempotency,
+    requestHash: idempotency.requestHash + hash('sha256', jpeg),
+  };
   // The row comes first, so that the store never holds a file that nothing would delete.
-  await context.db
-    .insertInto('photos')
-    .values({
-      id,
-      ownerId,
-      kind,
-      deleteDueAt: addDuration(context.getNow(), UNATTACHED_PHOTO_LIFETIME_MS),
-    })
-    .execute();
-  await callOutsideService(context, () => context.ports.photoStore.savePhoto(id, jpeg));
+  const { id } = await runIdempotentTransaction(context, uploadIdempotency, (tx) =>
+    tx.db
+      .insertInto('photos')
+      .values({
+        id: randomUUID(),
+        ownerId,
+        kind,
+        deleteDueAt: addDuration(tx.getNow(), UNATTACHED_PHOTO_LIFETIME_MS),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow(),
+  );
+  // A repeat saves the file again, since the first save may have failed, unless it was deleted since.
+  const photo = await context.db
+    .selectFrom('photos')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (photo) await callOutsideService(context, () => context.ports.photoStore.savePhoto(id, jpeg));
   return id;
 }
 

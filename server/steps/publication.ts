@@ -34,22 +34,33 @@ export function checkCanPublishNumber(
   return isOnlySignInMethod ? { code: 'sign_in_number_listed', field: 'value' } : null;
 }
 
-/** Records that a locked seller is publishing, and returns the `numberKeys` they have proved they own. */
+interface NumberOwnership {
+  /** The number keys that the seller has proved they own. */
+  verifiedKeys: Set<string>;
+  /** The number keys that an upheld claim reserves for another user. */
+  reservedKeys: Set<string>;
+}
+
+/** Records that a locked seller is publishing, and returns the proofs that affect `numberKeys`. */
 export async function beginPublication(
   tx: Transaction,
   seller: UserRow,
   numberKeys: string[],
-): Promise<Set<string>> {
-  if (numberKeys.length === 0) return new Set();
+): Promise<NumberOwnership> {
+  const ownership: NumberOwnership = { verifiedKeys: new Set(), reservedKeys: new Set() };
+  if (numberKeys.length === 0) return ownership;
   assertAllowed(checkContactVerified(tx, seller));
   const now = tx.getNow();
   await tx.db.updateTable('users').set({ lastListedAt: now }).where('id', '=', seller.id).execute();
-  const verified = await tx.db
+  const proofs = await tx.db
     .selectFrom('verifiedOwners')
-    .select('numberKey')
-    .where('userId', '=', seller.id)
+    .select(['numberKey', 'userId', 'reservedUntil'])
     .where(isAnyOf('numberKey', numberKeys))
     .where('expiresAt', '>', now)
     .execute();
-  return new Set(verified.map((row) => row.numberKey));
+  for (const { numberKey, userId, reservedUntil } of proofs) {
+    if (userId === seller.id) ownership.verifiedKeys.add(numberKey);
+    else if (reservedUntil !== null && now < reservedUntil) ownership.reservedKeys.add(numberKey);
+  }
+  return ownership;
 }

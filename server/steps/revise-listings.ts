@@ -75,14 +75,14 @@ export async function reviseListings(
 ): Promise<(ListingRow | Refusal)[]> {
   const plans = revisions.map((revision) => planRevision(tx, seller, revision));
   const activatedKeys = plans.flatMap((plan) => (isRefusal(plan) ? [] : (plan.activatedKey ?? [])));
-  const verifiedKeys = await beginPublication(tx, seller, activatedKeys);
+  const { verifiedKeys, reservedKeys } = await beginPublication(tx, seller, activatedKeys);
   const listedKeys = await findListedNumberKeys(tx, activatedKeys);
 
   const accepted: PlannedRevision[] = [];
   const results = plans.map((plan): ListingRow | Refusal => {
     if (isRefusal(plan)) return plan;
     if (plan.activatedKey !== null) {
-      if (listedKeys.has(plan.activatedKey))
+      if (listedKeys.has(plan.activatedKey) || reservedKeys.has(plan.activatedKey))
         return { code: 'number_already_listed', field: 'value' };
       listedKeys.add(plan.activatedKey);
       plan.changes.ownerVerified = verifiedKeys.has(plan.activatedKey);

@@ -6,9 +6,23 @@ import type { Users } from '../db/row-types.ts';
 
 export type UserRow = Selectable<Users>;
 
+/** Names each field, because an idempotent reply is stored before the reply filter runs. */
 export function toUser(row: UserRow): User {
   return {
-    ...row,
+    id: row.id,
+    email: row.email,
+    emailVerified: row.emailVerified,
+    phone: row.phone,
+    locale: row.locale,
+    role: row.role,
+    status: row.status,
+    contactMode: row.contactMode,
+    hideLastSeen: row.hideLastSeen,
+    mutedPushGroups: row.mutedPushGroups,
+    isBuyingRestricted: row.isBuyingRestricted,
+    ratingAvg: row.ratingAvg,
+    ratingCount: row.ratingCount,
+    createdAt: row.createdAt,
     displayName: row.displayName ?? '',
     showPhone: row.contactMode === 'chat_phone',
   };

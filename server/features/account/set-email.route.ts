@@ -5,12 +5,11 @@ import { lockUser } from '../../steps/locks.ts';
 import { redeemOneTimeCode } from '../../steps/one-time-codes.ts';
 import { toUser } from '../../views/users.ts';
 
-export default defineRoute('PUT /v1/me/email', async (context, { user, body }) => {
+export default defineRoute('PUT /v1/me/email', async (context, { user, body, idempotency }) => {
   const newPasswordHash = body.password && (await hash(body.password));
   return redeemOneTimeCode(
     context,
-    { purpose: 'contact', recipient: body.email, userId: user.id },
-    body.code,
+    { purpose: 'contact', recipient: body.email, userId: user.id, code: body.code, idempotency },
     async (tx) => {
       const account = await lockUser(tx, user.id);
       // An existing password changes only through a reset, which ends the other sessions.

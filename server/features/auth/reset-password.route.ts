@@ -8,8 +8,7 @@ export default defineRoute('POST /v1/auth/reset-password', async (context, { bod
   const passwordHash = await hash(body.password);
   return redeemOneTimeCode(
     context,
-    { purpose: 'password_reset', recipient: body.email },
-    body.code,
+    { purpose: 'password_reset', recipient: body.email, code: body.code },
     async (tx) => {
       const user = requireFound(
         await tx.db

@@ -5,7 +5,7 @@ import { startSession } from './start-session.ts';
 
 export default defineRoute('POST /v1/auth/verify-code', (context, { body, translator }) => {
   const { phone, code, displayName } = body;
-  return redeemOneTimeCode(context, { purpose: 'sign_in', recipient: phone }, code, async (tx) => {
+  return redeemOneTimeCode(context, { purpose: 'sign_in', recipient: phone, code }, async (tx) => {
     const existingUser = await tx.db
       .selectFrom('users')
       .selectAll()

@@ -12,12 +12,13 @@ export default defineRoute('GET /v1/moderation/log', async ({ db }, { query }) =
       'moderator.displayName as moderatorName',
       'target.displayName as userName',
       'target.status as userStatus',
+      'target.deletedAt',
       'hiddenCause',
     ]);
   return mapPage(await fetchPage(entries, 'moderationLog.sequence', query), (entry) => ({
     ...entry,
     canUndo:
       (entry.action === 'hide_listing' && entry.hiddenCause === 'moderation') ||
-      (entry.action === 'suspend_user' && entry.userStatus === 'suspended'),
+      (entry.action === 'suspend_user' && entry.userStatus === 'suspended' && !entry.deletedAt),
   }));
 });

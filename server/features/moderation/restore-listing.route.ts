@@ -27,6 +27,13 @@ export default defineTransactionRoute(
     if (listing.status !== 'hidden') throw new RefusalError('already_done');
     if (seller.status === 'suspended' || seller.deletedAt)
       throw new RefusalError('seller_unavailable');
+    // Undoing a claim also withdraws the claimant's proof and reservation.
+    await tx.db
+      .deleteFrom('verifiedOwners')
+      .where('numberKey', '=', listing.numberKey)
+      .where('userId', '<>', sellerId)
+      .where('reservedUntil', 'is not', null)
+      .execute();
     await restoreListings(tx, seller, [listing]);
     await notifyUsers(tx, [
       { userId: sellerId, kind: 'listing_restored', refId: id, number: listing },

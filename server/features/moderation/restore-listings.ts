@@ -1,8 +1,27 @@
+import { getIds, isAnyOf } from '../../db/expressions.ts';
 import { findListedNumberKeys, type ListingRow } from '../../db/listing-rows.ts';
 import type { Transaction } from '../../db/transaction.ts';
 import { updateListings } from '../../steps/listing-writes.ts';
 import { checkCanPublishNumber } from '../../steps/publication.ts';
 import type { UserRow } from '../../views/users.ts';
+
+/** Returns the ids of `listings` whose number a later listing has sold. */
+async function findSupersededIds(
+  { db }: Transaction,
+  listings: ListingRow[],
+): Promise<Set<string>> {
+  const candidates = listings.filter(({ restoreStatus }) => restoreStatus === 'active');
+  if (candidates.length === 0) return new Set();
+  const rows = await db
+    .selectFrom('listings as hidden')
+    .innerJoin('listings as later', 'later.numberKey', 'hidden.numberKey')
+    .select('hidden.id')
+    .where(isAnyOf('hidden.id', getIds(candidates)))
+    .where('later.status', '=', 'sold')
+    .whereRef('later.listedAt', '>', 'hidden.listedAt')
+    .execute();
+  return new Set(getIds(rows));
+}
 
 /** Restores hidden listings. One that could not be published now returns as `expired`. */
 export async function restoreListings(
@@ -14,12 +33,15 @@ export async function restoreListings(
     tx,
     listings.map(({ numberKey }) => numberKey),
   );
+  const supersededIds = await findSupersededIds(tx, listings);
   await updateListings(
     tx,
     listings.map((listing) => {
       const previousStatus = listing.restoreStatus ?? 'expired';
       const isBlocked =
-        listedKeys.has(listing.numberKey) || checkCanPublishNumber(tx, seller, listing) !== null;
+        listedKeys.has(listing.numberKey) ||
+        supersededIds.has(listing.id) ||
+        checkCanPublishNumber(tx, seller, listing) !== null;
       const status = previousStatus === 'active' && isBlocked ? 'expired' : previousStatus;
       return { listing, changes: { status, hiddenCause: null, restoreStatus: null } };
     }),

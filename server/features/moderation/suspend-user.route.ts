@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { defineTransactionRoute } from '../../define.ts';
 import { cancelPendingOrders } from '../../steps/cancel-orders.ts';
 import { hideListings } from '../../steps/hide-listings.ts';
+import { findPartyIds } from '../../steps/listing-parties.ts';
 import { lockUserListings } from '../../steps/lock-user-listings.ts';
 import { lockUser } from '../../steps/locks.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
@@ -14,17 +15,21 @@ export default defineTransactionRoute(
   'POST /v1/moderation/users/:id/suspend',
   async (tx, { id, user, body }) => {
     const target = await lockUser(tx, id);
+    const { ownListings, biddingListings, buyingListings } = await lockUserListings(tx, id);
+    const sellingListings = ownListings.filter(
+      ({ status, isInTransfer }) => status === 'active' || isInTransfer,
+    );
+    const partyIds = await findPartyIds(tx, [...sellingListings, ...buyingListings]);
     await recordDecision(tx, {
       moderatorId: user.id,
       action: 'suspend_user',
       reason: body.reason,
       targetId: id,
-      involvedUserIds: [id],
+      involvedUserIds: [id, ...partyIds],
     });
     if (target.status === 'suspended') throw new RefusalError('already_done');
     await tx.db.updateTable('users').set({ status: 'suspended' }).where('id', '=', id).execute();
 
-    const { ownListings, biddingListings, buyingListings } = await lockUserListings(tx, id);
     for (const listing of biddingListings) await voidRoundBids(tx, listing, id);
     await cancelPendingOrders(tx, buyingListings, 'moderation', id);
     await hideListings(

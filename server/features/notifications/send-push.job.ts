@@ -2,7 +2,7 @@ import { NOTIFICATION_KINDS } from '@vanity/core/rules/notifications';
 import { addDuration, MINUTE_MS, SECOND_MS } from '@vanity/core/rules/time';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
-import { getIds, isAnyOf } from '../../db/expressions.ts';
+import { getEntry, getIds, isAnyOf } from '../../db/expressions.ts';
 import type { Notifications } from '../../db/row-types.ts';
 import { defineJob } from '../../define.ts';
 import type { PushMessage, PushSender } from '../../ports.ts';
@@ -39,25 +39,24 @@ function claimNotifications({ db, getNow }: Context): Promise<NotificationRow[]>
 }
 
 async function buildDeliveries(
-  { db }: Context,
+  { db, getNow }: Context,
   rows: NotificationRow[],
 ): Promise<{ notificationId: string; message: PushMessage }[]> {
+  const userIds = rows.map(({ userId }) => userId);
   const devices = await db
     .selectFrom('deviceTokens')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'token', 'locale', 'mutedPushGroups'])
-    .where(
-      isAnyOf(
-        'userId',
-        rows.map(({ userId }) => userId),
-      ),
-    )
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .innerJoin('users', 'users.id', 'deviceTokens.userId')
+    .select(['deviceTokens.userId', 'token', 'locale', 'mutedPushGroups'])
+    .where(isAnyOf('deviceTokens.userId', userIds))
+    .where('sessions.expiresAt', '>', getNow())
     .execute();
   const devicesByUser = Map.groupBy(devices, ({ userId }) => userId);
   return rows.flatMap((row) => {
     const { pushGroup } = NOTIFICATION_KINDS[row.kind];
     return (devicesByUser.get(row.userId) ?? [])
       .filter(({ mutedPushGroups }) => pushGroup === null || !mutedPushGroups.includes(pushGroup))
+      .filter(({ token }) => !row.pushedTokens?.includes(token))
       .map(({ token, locale }) => {
         const { kind, refId, title, body } = toNotification(row, TRANSLATORS[locale]);
         return { notificationId: row.id, message: { token, kind, refId, title, body } };
@@ -77,22 +76,31 @@ async function pushNotifications(
       ? await pushSender.sendMessages(deliveries.map(({ message }) => message))
       : [];
 
-  const finishedIds = new Set(getIds(rows));
+  const failedIds = new Set<string>();
+  const pushedTokensById = new Map(rows.map((row) => [row.id, row.pushedTokens ?? []]));
   const unregisteredTokens = [];
   const receipts = [];
   const checkDueAt = addDuration(context.getNow(), RECEIPT_CHECK_DELAY_MS);
   for (const [index, { notificationId, message }] of deliveries.entries()) {
+    const { token } = message;
     const result = results[index];
-    if (result?.status === 'unregistered') unregisteredTokens.push(message.token);
-    else if (result?.status !== 'accepted') finishedIds.delete(notificationId);
-    else if (result.receiptId)
-      receipts.push({ id: result.receiptId, token: message.token, checkDueAt });
+    if (result?.status === 'accepted') {
+      getEntry(pushedTokensById, notificationId).push(token);
+      if (result.receiptId) receipts.push({ id: result.receiptId, token, checkDueAt });
+    } else if (result?.status === 'unregistered') unregisteredTokens.push(token);
+    else failedIds.add(notificationId);
   }
+  const finishedIds = getIds(rows).filter((id) => !failedIds.has(id));
   await db
     .updateTable('notifications')
-    .set({ pushDueAt: null })
-    .where(isAnyOf('id', [...finishedIds]))
+    .set({ pushDueAt: null, pushedTokens: null })
+    .where(isAnyOf('id', finishedIds))
     .execute();
+  for (const id of failedIds) {
+    const pushedTokens = getEntry(pushedTokensById, id);
+    if (pushedTokens.length > 0)
+      await db.updateTable('notifications').set({ pushedTokens }).where('id', '=', id).execute();
+  }
   await db.deleteFrom('deviceTokens').where(isAnyOf('token', unregisteredTokens)).execute();
   if (receipts.length > 0) await db.insertInto('pushReceipts').values(receipts).execute();
 }

@@ -1,12 +1,14 @@
 import { OWNERSHIP_PROOF_LIFETIME_MS } from '@vanity/core/rules/limits';
 import { checkIsImpartial } from '@vanity/core/rules/moderation';
 import { getNumberKey, type VanityNumber } from '@vanity/core/rules/numbers';
+import { CLAIM_RESERVATION_DURATION_MS } from '@vanity/core/rules/ownership';
 import { assertAllowed } from '@vanity/core/rules/refusal';
 import { addDuration } from '@vanity/core/rules/time';
 import { selectNumberHolders } from '../../db/listing-rows.ts';
 import type { Transaction } from '../../db/transaction.ts';
 import { disputeListingTransfer } from '../../steps/disputes.ts';
 import { hideOffendingListing } from '../../steps/hide-listings.ts';
+import { findPartyIds } from '../../steps/listing-parties.ts';
 import { updateListing } from '../../steps/listing-writes.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
 
@@ -23,7 +25,7 @@ export async function upholdOwnership(
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (listing && decision.moderatorId)
-    assertAllowed(checkIsImpartial(decision.moderatorId, [listing.sellerId]));
+    assertAllowed(checkIsImpartial(decision.moderatorId, await findPartyIds(tx, [listing])));
 
   if (listing?.sellerId === ownerId) {
     await updateListing(tx, listing, { ownerVerified: true });
@@ -40,11 +42,15 @@ export async function upholdOwnership(
       involvedUserIds: [ownerId],
     });
     await hideOffendingListing(tx, listing);
+    if (listing.ownerVerified) await updateListing(tx, listing, { ownerVerified: false });
   }
 
+  const now = tx.getNow();
+  const isClaim = listing !== undefined && listing.sellerId !== ownerId;
   const proof = {
     userId: ownerId,
-    expiresAt: addDuration(tx.getNow(), OWNERSHIP_PROOF_LIFETIME_MS),
+    reservedUntil: isClaim ? addDuration(now, CLAIM_RESERVATION_DURATION_MS) : null,
+    expiresAt: addDuration(now, OWNERSHIP_PROOF_LIFETIME_MS),
   };
   await tx.db
     .insertInto('verifiedOwners')

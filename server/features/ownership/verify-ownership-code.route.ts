@@ -5,17 +5,19 @@ import { redeemOneTimeCode } from '../../steps/one-time-codes.ts';
 import { parseMobileNumber } from './parse-mobile-number.ts';
 import { upholdOwnership } from './uphold-ownership.ts';
 
-export default defineRoute('POST /v1/ownership/verify-code', async (context, { user, body }) => {
-  const { number, recipient } = unwrapResult(parseMobileNumber(body));
-  return redeemOneTimeCode(
-    context,
-    { purpose: 'ownership', recipient, userId: user.id },
-    body.code,
-    async (tx) => {
-      await lockActiveUser(tx, user.id);
-      return {
-        outcome: await upholdOwnership(tx, user.id, number, { moderatorId: null, reason: '' }),
-      };
-    },
-  );
-});
+export default defineRoute(
+  'POST /v1/ownership/verify-code',
+  async (context, { user, body, idempotency }) => {
+    const { number, recipient } = unwrapResult(parseMobileNumber(body));
+    return redeemOneTimeCode(
+      context,
+      { purpose: 'ownership', recipient, userId: user.id, code: body.code, idempotency },
+      async (tx) => {
+        await lockActiveUser(tx, user.id);
+        return {
+          outcome: await upholdOwnership(tx, user.id, number, { moderatorId: null, reason: '' }),
+        };
+      },
+    );
+  },
+);
