@@ -18,6 +18,18 @@ export const WEB_APP_DIRECTORY = path.join(PROJECT_DIRECTORY, 'entry/web/dist');
 const STAND_IN_POOL_SIZE = 3;
 const GENEROUS_LIMIT = { requestCount: 1_000_000, windowSeconds: 60 };
 
+export const DEV_RATE_LIMITS: ServerSettings['rateLimits'] = {
+  signUp: GENEROUS_LIMIT,
+  signIn: GENEROUS_LIMIT,
+  signInPerAccount: GENEROUS_LIMIT,
+  codeRequest: GENEROUS_LIMIT,
+  codePerRecipient: GENEROUS_LIMIT,
+  message: GENEROUS_LIMIT,
+  report: GENEROUS_LIMIT,
+  upload: GENEROUS_LIMIT,
+  search: GENEROUS_LIMIT,
+};
+
 const DEV_SETTINGS = {
   databasePoolSize: 10,
   trustedProxyCount: 0,
@@ -31,17 +43,7 @@ const DEV_SETTINGS = {
   tradedTypes: [...NUMBER_TYPES],
   requiresVerifiedContact: false,
   smsCountryCodes: ['971', '965', '966', '968', '973', '974'],
-  rateLimits: {
-    signUp: GENEROUS_LIMIT,
-    signIn: GENEROUS_LIMIT,
-    signInPerAccount: GENEROUS_LIMIT,
-    codeRequest: GENEROUS_LIMIT,
-    codePerRecipient: GENEROUS_LIMIT,
-    message: GENEROUS_LIMIT,
-    report: GENEROUS_LIMIT,
-    upload: GENEROUS_LIMIT,
-    search: GENEROUS_LIMIT,
-  },
+  rateLimits: DEV_RATE_LIMITS,
   termsUrl: null,
   privacyUrl: null,
   iosApp: null,

@@ -13,9 +13,7 @@ export function getErrorCode(error: unknown): string | null {
     : null;
 }
 
-/** Returns true if the same query may succeed later, as opposed to being faulty. */
-export function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE.test(error.code ?? '');
+function isNetworkError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   return (
     // A stopped server removes its Unix socket, so connecting fails with ENOENT.
@@ -23,6 +21,12 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     NETWORK_ERROR_CODE.test(getErrorCode(error) ?? '') ||
     LOST_CONNECTION_MESSAGE.test(error.message)
   );
+}
+
+/** Returns true if the same query may succeed later, as opposed to being faulty. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE.test(error.code ?? '');
+  return isNetworkError(error);
 }
 
 function suggestFix(error: unknown, role: string, database: string): string {
@@ -35,6 +39,7 @@ function suggestFix(error: unknown, role: string, database: string): string {
     return `Put the role's password in the address: export DATABASE_URL=postgres://${role}:PASSWORD@HOST:5432/${database}`;
   }
   if (code === '28000') return `Create the role: sudo -u postgres createuser --createdb ${role}`;
+  if (!isNetworkError(error)) return 'Check DATABASE_URL and the PostgreSQL log.';
   return 'Start PostgreSQL (Homebrew: brew services start postgresql@17; Debian: sudo service postgresql start), or set DATABASE_URL to a running server.';
 }
 

@@ -11,8 +11,8 @@ export interface SmtpOptions {
 export function createSmtpCodeSender({ url, from }: SmtpOptions): CodeSender {
   const transport = createTransport({
     url,
-    // A code resets a password, so it never crosses a network unencrypted.
-    requireTLS: !isLoopbackUrl(url),
+    // A code resets a password, so it crosses a network unencrypted only if `url` asks for that.
+    requireTLS: !isLoopbackUrl(url) && new URL(url).searchParams.get('requireTLS') !== 'false',
     dnsTimeout: SERVICE_TIMEOUT_MS,
     connectionTimeout: SERVICE_TIMEOUT_MS,
     greetingTimeout: SERVICE_TIMEOUT_MS,

@@ -14,8 +14,7 @@ import {
 const CARD_LIMIT = '999999.99';
 const REFUND_KEY = 'marketplace_refund_key';
 
-const { StripeCardError, StripeInvalidRequestError, StripeSignatureVerificationError } =
-  Stripe.errors;
+const { StripeCardError, StripeInvalidRequestError } = Stripe.errors;
 
 export interface StripeOptions {
   secretKey: string;
@@ -121,13 +120,14 @@ export function createStripeGateway(options: StripeOptions): PaymentGateway {
 
     async parseWebhook(body, headers) {
       const signature = String(headers['stripe-signature'] ?? '');
+      let event;
       try {
-        const event = stripe.webhooks.constructEvent(body, signature, options.webhookSecret);
-        return (await toGatewayEvent(stripe, event)) ?? 'ignored';
-      } catch (error) {
-        if (error instanceof StripeSignatureVerificationError) return 'invalid_signature';
-        throw error;
+        event = stripe.webhooks.constructEvent(body, signature, options.webhookSecret);
+      } catch {
+        // For a header with an empty signature, the SDK throws a plain `Error`.
+        return 'invalid_signature';
       }
+      return (await toGatewayEvent(stripe, event)) ?? 'ignored';
     },
   };
 }
