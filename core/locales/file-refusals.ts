@@ -46,10 +46,6 @@ export const fileRefusalTexts = {
     en: 'More than one sheet has numbers: {{sheetNames}}. Put them on one sheet, or save each as its own file.',
     ar: 'توجد أرقام في أكثر من ورقة: {{sheetNames}}. اجمعها في ورقة واحدة أو احفظ كل ورقة في ملف مستقل.',
   },
-  column_missing: {
-    en: 'No column was recognised for this. Give one column this header.',
-    ar: 'لم نتعرّف على عمود لهذا الحقل. ضع هذا العنوان على أحد الأعمدة.',
-  },
   number_column_missing: {
     en: 'We could not tell which column holds the numbers. Choose it, or give it the header “Number”.',
     ar: 'لم نعرف أي عمود يحوي الأرقام. اختره أو اجعل عنوانه «الرقم».',
@@ -118,6 +114,7 @@ export const fileRefusalTexts = {
     en: 'In {{text, ltr}}, either the day or the month could come first. Write it as year-month-day.',
     ar: 'في {{text, ltr}} لا يتضح اليوم من الشهر. اكتب السنة ثم الشهر ثم اليوم.',
   },
+  date_in_future: { en: 'This date is in the future.', ar: 'هذا التاريخ في المستقبل.' },
   number_already_sold: {
     en: 'You have sold this number. If it is yours again, list it from the Sell screen.',
     ar: 'سبق أن بعت هذا الرقم. إن عاد إليك فاعرضه من شاشة البيع.',
