@@ -66,6 +66,10 @@ export const fileRefusalTexts = {
     en: 'The spreadsheet shortened this number to {{text, ltr}}, so digits may be lost. Format the column as Text and type it again.',
     ar: 'اختصر برنامج الجداول هذا الرقم إلى {{text, ltr}} وقد تكون بعض خاناته ضاعت. اجعل تنسيق العمود «نص» واكتبه من جديد.',
   },
+  formula_error: {
+    en: 'The formula in this cell has no result. Correct it, or type the value.',
+    ar: 'لا نتيجة للصيغة في هذه الخلية. صحّحها أو اكتب القيمة.',
+  },
   letters_lost: {
     en: 'The letters here were saved as question marks. Save the original as “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
     ar: 'حُفظت الحروف هنا علامات استفهام. احفظ الملف الأصلي بصيغة CSV UTF-8 أو XLSX.',

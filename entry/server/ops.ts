@@ -39,10 +39,16 @@ async function readImportFile(filePath: string): Promise<Buffer> {
 async function importSalesFile({ db }: Database, file: string): Promise<void> {
   // npm runs scripts in the project's root, but `file` is relative to the caller's directory.
   const content = await readImportFile(path.resolve(process.env['INIT_CWD'] ?? '.', file));
-  const { addedCount, existingCount, refusedRows } = await importSales(db, content, toTimestamp(Date.now()));
+  const { addedCount, existingCount, refusedRows } = await importSales(
+    db,
+    content,
+    toTimestamp(Date.now()),
+  );
   for (const { line, refusal } of refusedRows)
     console.error(`Line ${line}: ${toRowError(TRANSLATORS.en, refusal).message}`);
-  console.log(`Sales: ${addedCount} added, ${existingCount} already stored, ${refusedRows.length} refused.`);
+  console.log(
+    `Sales: ${addedCount} added, ${existingCount} already stored, ${refusedRows.length} refused.`,
+  );
   if (refusedRows.length > 0) process.exitCode = 1;
 }
 

@@ -11,28 +11,16 @@ const MONTH_FIRST_FORMAT = 'M d yy';
 const UNAMBIGUOUS_FORMATS = ['yyyy M d', 'd MMM yy', 'd MMMM yy', 'MMM d yy', 'MMMM d yy'];
 const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'h:mm a', 'h:mm:ss a'];
 const MONTH_COUNT = 12;
+const MIN_YEAR = 1971;
 
 export type DateParser = (text: string) => Timestamp | Refusal;
 
 /** Returns a date whose UTC fields show the UAE's time, since a date cell has no time zone. */
 export function toUaeDateCell(time: Timestamp): Date {
-  return DateTime.fromISO(time, PARSE_OPTIONS).setZone('UTC', { keepLocalTime: true }).toJSDate();
-}
-
-/** Returns each distinct instant that `text` can mean, in epoch milliseconds. */
-function findInstants(text: string, dateFormats: string[]): number[] {
-  if (/^\d{4}-\d\d-\d\d/.test(text)) {
-    const isoDate = DateTime.fromISO(text.replace(' ', 'T'), PARSE_OPTIONS);
-    if (isoDate.isValid) return [isoDate.toMillis()];
-  }
-  const spacedText = text.replace(/[ ,./-]+/g, ' ');
-  const formats = text.includes(':')
-    ? dateFormats.flatMap((date) => TIME_FORMATS.map((time) => `${date} ${time}`))
-    : dateFormats;
-  const dates = formats.map((format) =>
-    DateTime.fromFormatParser(spacedText, getFormatParser(format), PARSE_OPTIONS),
-  );
-  return [...new Set(dates.filter((date) => date.isValid).map((date) => date.toMillis()))];
+  return DateTime.fromISO(time, PARSE_OPTIONS)
+    .startOf('second')
+    .setZone('UTC', { keepLocalTime: true })
+    .toJSDate();
 }
 
 const formatParsers = new Map<string, ReturnType<typeof DateTime.buildFormatParser>>();
@@ -41,6 +29,26 @@ function getFormatParser(format: string) {
   const parser = formatParsers.get(format) ?? DateTime.buildFormatParser(format, PARSE_OPTIONS);
   formatParsers.set(format, parser);
   return parser;
+}
+
+function isPlausibleDate(date: DateTime): boolean {
+  return date.isValid && date.year >= MIN_YEAR;
+}
+
+/** Returns each distinct instant that `text` can mean, in epoch milliseconds. */
+function findInstants(text: string, dateFormats: string[]): number[] {
+  if (/^\d{4}-\d\d-\d\d/.test(text)) {
+    const isoDate = DateTime.fromISO(text.replace(' ', 'T'), PARSE_OPTIONS);
+    if (isPlausibleDate(isoDate)) return [isoDate.toMillis()];
+  }
+  const spacedText = text.replace(/[ ,./-]+/g, ' ');
+  const formats = text.includes(':')
+    ? dateFormats.flatMap((date) => TIME_FORMATS.map((time) => `${date} ${time}`))
+    : dateFormats;
+  const dates = formats.map((format) =>
+    DateTime.fromFormatParser(spacedText, getFormatParser(format), PARSE_OPTIONS),
+  );
+  return [...new Set(dates.filter(isPlausibleDate).map((date) => date.toMillis()))];
 }
 
 /** A date such as 26/12/2025 shows the order of day and month for its whole column. */

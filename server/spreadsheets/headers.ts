@@ -7,7 +7,7 @@ import { HEADER_SEARCH_ROW_COUNT, type SheetRow } from './sheet.ts';
 export type TableField = ImportField | 'soldOn';
 
 /** The field of each column by index, or null for a column that is ignored. */
-export type ColumnMapping = (TableField | null)[];
+export type ColumnMapping<Field = TableField> = (Field | null)[];
 
 type HeaderSpellings = Partial<Record<TableField, string[]>>;
 
@@ -49,10 +49,10 @@ function normalizeHeader(header: string): string {
     .replace(/^ال|(?<=.)((in)?(aed|dhs|dirhams?)|(بال)?درهم|دا)$/g, '');
 }
 
-function indexSpellings(
-  fields: readonly TableField[],
-  getSpellings: (field: TableField) => string[],
-): Map<string, TableField> {
+function indexSpellings<Field>(
+  fields: readonly Field[],
+  getSpellings: (field: Field) => string[],
+): Map<string, Field> {
   return new Map(
     fields.flatMap((field) =>
       getSpellings(field).map((spelling) => [normalizeHeader(spelling), field] as const),
@@ -60,9 +60,11 @@ function indexSpellings(
   );
 }
 
-export type HeaderMapper = (cells: string[]) => ColumnMapping;
+export type HeaderMapper<Field = TableField> = (cells: string[]) => ColumnMapping<Field>;
 
-export function createHeaderMapper(fields: readonly TableField[]): HeaderMapper {
+export function createHeaderMapper<Field extends TableField>(
+  fields: readonly Field[],
+): HeaderMapper<Field> {
   const primaryFields = indexSpellings(fields, (field) => [
     ...Object.values(columnHeaderTexts[field]),
     ...(PRIMARY_SPELLINGS[field] ?? []),
@@ -78,10 +80,10 @@ export function createHeaderMapper(fields: readonly TableField[]): HeaderMapper 
   };
 }
 
-export interface Header {
+interface Header<Field> {
   /** The header's index in the sheet's rows, or -1 if the sheet starts with data. */
   rowIndex: number;
-  mapping: ColumnMapping;
+  mapping: ColumnMapping<Field>;
   fieldCount: number;
 }
 
@@ -90,10 +92,13 @@ function hasNumericCell({ cells }: SheetRow): boolean {
 }
 
 /** Selects the row that names the most fields or, if none does, the row above the first number. */
-export function findHeader(rows: SheetRow[], mapHeaders: HeaderMapper): Header {
+export function findHeader<Field>(
+  rows: SheetRow[],
+  mapHeaders: HeaderMapper<Field>,
+): Header<Field> {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const firstDataIndex = Math.max(0, topRows.findIndex(hasNumericCell));
-  let header: Header = { rowIndex: firstDataIndex - 1, mapping: [], fieldCount: 0 };
+  let header: Header<Field> = { rowIndex: firstDataIndex - 1, mapping: [], fieldCount: 0 };
   for (const [rowIndex, row] of topRows.entries()) {
     const mapping = mapHeaders(row.cells);
     const fieldCount = new Set(mapping.filter((field) => field !== null)).size;

@@ -1,10 +1,12 @@
+import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { MAX_IMPORT_UNPACKED_BYTES } from '@vanity/core/rules/imports';
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { SECOND_MS, toTimestamp } from '@vanity/core/rules/time';
-import { unzipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/universal';
+import { unzipSync, zipSync } from 'fflate';
 import { appendRow, type Sheet, type SheetRow } from './sheet.ts';
 
+const WORKBOOK_PART_NAME = /^(?!META-INF\/).*\.(xml|rels)$/;
+const FORMULA_ERROR = '#N/A';
 const EXCEL_PRECISION = 15;
 /** Excel shows a number from this size on in scientific notation, and saves it so in a CSV file. */
 const SCIENTIFIC_NOTATION_MINIMUM = 1e11;
@@ -25,40 +27,68 @@ function formatDateCell(date: Date): string {
   return toTimestamp(Math.round(date.getTime() / SECOND_MS) * SECOND_MS).replace('.000Z', '');
 }
 
-function formatCell(cell: unknown): string {
-  if (typeof cell === 'number') return formatNumberCell(cell);
-  if (cell instanceof Date) return Number.isNaN(cell.getTime()) ? '#' : formatDateCell(cell);
-  if (typeof cell === 'boolean') return String(cell);
+function formatCell(cell: CellObject | undefined): string {
+  if (!cell) return '';
+  const { t: type, v: value, f: formula } = cell;
+  // A formula that failed or has no saved result must not pass for a blank cell.
+  if (type === 'e' || (formula && (type === 'z' || value === undefined))) return FORMULA_ERROR;
+  if (typeof value === 'number') return formatNumberCell(value);
+  if (value instanceof Date) return formatDateCell(value);
   // PostgreSQL cannot store a NUL character or an unpaired surrogate.
-  return typeof cell === 'string' ? cell.replace(/[\0\p{Surrogate}]/gu, '\ufffd') : '';
+  return String(value ?? '').replace(/[\0\p{Surrogate}]/gu, '\ufffd');
 }
 
-/** Sums the sizes that the archive declares. fflate never allocates more than those. */
-function measureUnpackedBytes(content: Uint8Array): number {
+/**
+ * Returns the workbook's XML parts as an uncompressed archive. SheetJS inflates without a limit,
+ * whereas fflate never allocates more than the sizes that `filter` has seen.
+ */
+function unpackWorkbook(content: Uint8Array): Buffer {
   let byteCount = 0;
-  unzipSync(content, {
-    filter: ({ size, originalSize }) => {
+  const parts = unzipSync(content, {
+    filter: ({ name, size, originalSize }) => {
       byteCount += Math.max(size, originalSize);
-      return false;
+      if (byteCount > MAX_IMPORT_UNPACKED_BYTES) throw new RefusalError('file_unpacks_too_large');
+      return WORKBOOK_PART_NAME.test(name);
     },
   });
-  return byteCount;
+  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
-async function readWorkbook(content: Uint8Array) {
+function readWorkbook(content: Uint8Array): WorkBook {
   try {
-    if (measureUnpackedBytes(content) <= MAX_IMPORT_UNPACKED_BYTES)
-      return await readExcelFile(content);
-  } catch {
-    throw new RefusalError('unreadable_workbook');
+    return read(unpackWorkbook(content), {
+      dense: true,
+      cellDates: true,
+      cellHTML: false,
+      cellText: false,
+      sheetStubs: true,
+    });
+  } catch (error) {
+    throw error instanceof RefusalError ? error : new RefusalError('unreadable_workbook');
   }
-  throw new RefusalError('file_unpacks_too_large');
 }
 
-export async function parseXlsx(content: Uint8Array): Promise<Sheet[]> {
-  return (await readWorkbook(content)).map(({ sheet, data }) => {
-    const rows: SheetRow[] = [];
-    for (const [index, cells] of data.entries()) appendRow(rows, index + 1, cells.map(formatCell));
-    return { name: sheet, rows };
+function readRows(worksheet: WorkSheet): SheetRow[] {
+  const grid: (CellObject | undefined)[][] = worksheet['!data'] ?? [];
+  // A cell that is merged down over several rows applies to each of them.
+  for (const { s: start, e: end } of worksheet['!merges'] ?? []) {
+    const mergedCell = grid[start.r]?.[start.c];
+    grid.slice(start.r + 1, end.r + 1).forEach((cells) => (cells[start.c] = mergedCell));
+  }
+  const rows: SheetRow[] = [];
+  // `grid` is sparse, and forEach skips its missing rows.
+  grid.forEach((cells, index) => appendRow(rows, index + 1, Array.from(cells, formatCell)));
+  return rows;
+}
+
+/** Returns the workbook's visible sheets. */
+export function parseXlsx(content: Uint8Array): Sheet[] {
+  const workbook = readWorkbook(content);
+  return workbook.SheetNames.flatMap((name, index) => {
+    if (workbook.Workbook?.Sheets?.[index]?.Hidden) return [];
+    const worksheet = workbook.Sheets[name];
+    // SheetJS omits a sheet that it cannot parse.
+    if (!worksheet) throw new RefusalError('unreadable_workbook');
+    return { name, rows: readRows(worksheet) };
   });
 }

@@ -1,17 +1,22 @@
 import { RefusalError, unwrapResult, type Refusal } from '@vanity/core/rules/refusal';
 import { getErrorCode } from '../db/connection-errors.ts';
 import type { TableField } from './headers.ts';
-import type { Table, TableRequest } from './parse-table.ts';
+import { isWorkbook, parseTable, type TableRequest } from './parse-table.ts';
 import { runWorker } from './run-worker.ts';
+import type { Table } from './table.ts';
 
 const WORKER_SCRIPT = new URL('./read-table.worker.ts', import.meta.url);
-/** A small workbook with one far-off cell expands to billions of empty cells. */
+/** Bounds a workbook that is within the size limits but has millions of cells. */
 const MAX_HEAP_MEGABYTES = 224;
+/** Text up to this size is parsed in a fraction of the time that a worker takes to start. */
+const MAX_INLINE_BYTES = 128 * 1024;
 
 /** Reads a CSV or XLSX file. Throws a `RefusalError` if the file as a whole is unusable. */
 export async function readTable<Field extends TableField>(
   request: TableRequest<Field>,
 ): Promise<Table<Field>> {
+  const { content } = request;
+  if (content.length <= MAX_INLINE_BYTES && !isWorkbook(content)) return parseTable(request);
   try {
     return unwrapResult<Table<Field>>(
       await runWorker<Table<Field> | Refusal>(WORKER_SCRIPT, request, MAX_HEAP_MEGABYTES),

@@ -20,7 +20,10 @@ export interface Workbook {
   rows: WorkbookRow[];
 }
 
-export async function writeWorkbook(fileName: string, workbook: Workbook): Promise<FileReply & { content: Buffer<ArrayBuffer> }> {
+export async function writeWorkbook(
+  fileName: string,
+  workbook: Workbook,
+): Promise<FileReply & { content: Buffer<ArrayBuffer> }> {
   return {
     content: Buffer.from(await runWorker<Uint8Array>(WORKER_SCRIPT, workbook)),
     contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -4,7 +4,7 @@ import { NUMBER_TYPES, type NumberType } from '@vanity/core/rules/numbers';
 import type { Refusal } from '@vanity/core/rules/refusal';
 import { normalizeName } from '@vanity/core/rules/regions';
 import { normalizeTypedText } from '@vanity/core/rules/typed-text';
-import type { RowCells } from '../../spreadsheets/parse-table.ts';
+import type { RowCells } from '../../spreadsheets/table.ts';
 
 /** Spellings besides the app's own labels. */
 const SPELLINGS: Record<NumberType | SaleMode, string[]> = {
@@ -29,6 +29,7 @@ const NO_CODE_NAMES = new Set(
     normalizeName,
   ),
 );
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(DIV\/0|VALUE|REF|NUM|NULL|SPILL|CALC|ERROR)!)$/;
 const EMPTY_CELL_MARKER = /^([-\u2013\u2014]+|n\/a|none|null|لا يوجد)$/i;
 
 function createNameLookup<Value extends NumberType | SaleMode>(values: readonly Value[]) {
@@ -55,9 +56,12 @@ export function normalizeCell(cell = ''): string {
   return EMPTY_CELL_MARKER.test(text) ? '' : text;
 }
 
-/** Excel's plain CSV format replaces each letter that the Windows code page lacks with "?". */
-export function checkLettersIntact(cells: RowCells): Refusal | null {
-  const [field] =
-    Object.entries(cells).find(([, cell]) => cell.includes('???') && !/\p{L}/u.test(cell)) ?? [];
-  return field ? { code: 'letters_lost', field } : null;
+/** Refuses the first cell whose content the spreadsheet program has lost. */
+export function checkCellsIntact(cells: RowCells): Refusal | null {
+  for (const [field, cell] of Object.entries(cells)) {
+    if (FORMULA_ERROR.test(cell)) return { code: 'formula_error', field };
+    // Excel's plain CSV format writes "?" for each letter that the Windows code page lacks.
+    if (cell.includes('???') && !/\p{L}/u.test(cell)) return { code: 'letters_lost', field };
+  }
+  return null;
 }

@@ -8,7 +8,7 @@ import { runIdempotentTransaction, type Idempotency } from '../../db/idempotency
 import { runTransaction, type Transaction } from '../../db/transaction.ts';
 import type { RouteRequest } from '../../define.ts';
 import { createDateParser } from '../../spreadsheets/dates.ts';
-import type { Table } from '../../spreadsheets/parse-table.ts';
+import type { Table } from '../../spreadsheets/table.ts';
 import { readTable } from '../../spreadsheets/read-table.ts';
 import { getChunkIdempotency, splitIntoChunks } from '../../steps/chunks.ts';
 import { toListing } from '../../views/listings.ts';

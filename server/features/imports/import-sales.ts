@@ -5,10 +5,10 @@ import { getUaeDate, type Timestamp } from '@vanity/core/rules/time';
 import type { Insertable, Kysely } from 'kysely';
 import type { DB, ReferenceSales } from '../../db/row-types.ts';
 import { createDateParser, type DateParser } from '../../spreadsheets/dates.ts';
-import type { RowCells } from '../../spreadsheets/parse-table.ts';
+import type { RowCells } from '../../spreadsheets/table.ts';
 import { readTable } from '../../spreadsheets/read-table.ts';
 import { splitIntoChunks } from '../../steps/chunks.ts';
-import { checkLettersIntact, normalizeCell } from './cell-values.ts';
+import { checkCellsIntact, normalizeCell } from './cell-values.ts';
 import { parseRowNumber } from './parse-row-number.ts';
 
 const SALE_FIELDS = ['type', 'region', 'plateCode', 'value', 'price', 'soldOn'] as const;
@@ -23,7 +23,7 @@ interface SalesImport {
 }
 
 function parseSale(cells: RowCells, parseDate: DateParser, now: Timestamp): Sale | Refusal {
-  const number = checkLettersIntact(cells) ?? parseRowNumber(cells);
+  const number = checkCellsIntact(cells) ?? parseRowNumber(cells);
   if (isRefusal(number)) return number;
   if (number.type === 'plate' && !number.region) return { code: 'required', field: 'region' };
   if (!number.isCodeKnown) return { code: 'required', field: 'plateCode' };

@@ -2,8 +2,8 @@ import type { ListingValues, SaleTerms } from '@vanity/core/forms/listing-form';
 import { parseAmount } from '@vanity/core/rules/money';
 import { isRefusal, type Refusal } from '@vanity/core/rules/refusal';
 import type { DateParser } from '../../spreadsheets/dates.ts';
-import type { RowCells, TableRow } from '../../spreadsheets/parse-table.ts';
-import { checkLettersIntact, findSaleModeByName, normalizeCell } from './cell-values.ts';
+import type { RowCells, TableRow } from '../../spreadsheets/table.ts';
+import { checkCellsIntact, findSaleModeByName, normalizeCell } from './cell-values.ts';
 import { parseRowNumber, type RowNumber } from './parse-row-number.ts';
 
 const AMOUNT_FIELDS = ['price', 'startBid', 'reserve', 'minIncrement'] as const;
@@ -39,10 +39,12 @@ function parseRowContent(cells: RowCells, parseDate: DateParser): RowContent | R
 
 export function parseListingRow(row: TableRow, parseDate: DateParser): ListingRowInput {
   const { line, cells } = row;
+  // `planRow` checks the description, and only if it differs from the stored one.
+  const refusal = row.refusal ?? checkCellsIntact({ ...cells, description: '' });
   return {
     line,
-    number: row.refusal ?? checkLettersIntact(cells) ?? parseRowNumber(cells),
-    content: row.refusal ?? parseRowContent(cells, parseDate),
+    number: refusal ?? parseRowNumber(cells),
+    content: refusal ?? parseRowContent(cells, parseDate),
     listingId: normalizeCell(cells.listingId).toLowerCase(),
   };
 }

@@ -9,7 +9,7 @@ import { isRefusal, type Refusal } from '@vanity/core/rules/refusal';
 import { findRegionByName } from '@vanity/core/rules/regions';
 import { parsePhonePrefix } from '@vanity/core/rules/search';
 import { parseSearchText } from '@vanity/core/rules/search-text';
-import type { RowCells } from '../../spreadsheets/parse-table.ts';
+import type { RowCells } from '../../spreadsheets/table.ts';
 import { findTypeByName, isNoCodeName, normalizeCell } from './cell-values.ts';
 
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d+$/i;

@@ -6,6 +6,7 @@ import { getDurationMs, MINUTE_MS } from '@vanity/core/rules/time';
 import type { ListingStatus } from '@vanity/core/rules/transitions';
 import type { ListingRow } from '../../db/listing-rows.ts';
 import type { ListingRevision } from '../../steps/revise-listings.ts';
+import { checkCellsIntact } from './cell-values.ts';
 import type { ListingMatch } from './match-listing.ts';
 import type { RowContent } from './parse-listing-row.ts';
 
@@ -72,9 +73,11 @@ export function planRow(
 ): RowPlan | Refusal {
   const content = resolveSaleMode(rowContent, listing);
   if (isRefusal(content)) return content;
+  const patch = listing ? getChangedContent(content, listing) : content;
+  const descriptionRefusal = checkCellsIntact({ description: patch.description ?? '' });
+  if (descriptionRefusal) return descriptionRefusal;
   if (!listing) return { outcome: 'created', input: { ...number, ...content } };
 
-  const patch = getChangedContent(content, listing);
   const activation = shouldPublish ? (ACTIVATION_BY_STATUS[listing.status] ?? null) : null;
   if (!activation && Object.keys(patch).length === 0) return { outcome: 'unchanged', listing };
   if (listing.status === 'sold') return { code: 'number_already_sold' };
