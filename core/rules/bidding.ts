@@ -43,6 +43,15 @@ export interface BidOutcome {
   bids: PlacedBid[];
 }
 
+export function getLeader(listing: {
+  highBidderId: string | null;
+  highBid: Money | null;
+  highMaximum: Money | null;
+}): Leader | null {
+  const { highBidderId: bidderId, highBid: price, highMaximum: maximum } = listing;
+  return bidderId && price && maximum ? { bidderId, price, maximum } : null;
+}
+
 export function createStepFunction(minIncrement: Money | null): StepFunction {
   if (minIncrement !== null) return () => minIncrement;
   return (price) =>

@@ -6,12 +6,8 @@ import type { PlacedBid } from '@vanity/core/rules/bidding';
  */
 const SEQUENCES_PER_REQUEST = 3;
 
-export function getFirstBidSequence(requestIndex: number): number {
-  return requestIndex * SEQUENCES_PER_REQUEST;
-}
-
 export function getRequestSequence(requestIndex: number): number {
-  return getFirstBidSequence(requestIndex) + 1;
+  return requestIndex * SEQUENCES_PER_REQUEST + 1;
 }
 
 export function assignBidSequences(

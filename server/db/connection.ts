@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import { describeConnectionError } from './connection-errors.ts';
 import type { DB } from './row-types.ts';
@@ -12,12 +12,18 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOSt
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 
+const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+
 /** An error whose message is complete, so that an entry point prints it without a stack trace. */
 export class StartupError extends Error {}
 
 export interface Database {
   db: Kysely<DB>;
   pool: pg.Pool;
+}
+
+export function createQueryBuilder(pool: PostgresPool): Kysely<DB> {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins });
 }
 
 export async function connectDatabase(databaseUrl: string, poolSize: number): Promise<Database> {
@@ -31,6 +37,7 @@ export async function connectDatabase(databaseUrl: string, poolSize: number): Pr
     statement_timeout: 30_000,
     idle_in_transaction_session_timeout: 30_000,
     keepAlive: true,
+    pipeline: true,
   });
   // pg emits 'error' for a lost connection, which would end the process if nothing listened.
   // The pool discards the client, and any query in flight rejects with the same error.
@@ -42,6 +49,5 @@ export async function connectDatabase(databaseUrl: string, poolSize: number): Pr
     await pool.end();
     throw new StartupError(describeConnectionError(databaseUrl, error));
   }
-  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
-  return { pool, db: new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins }) };
+  return { pool, db: createQueryBuilder(pool) };
 }

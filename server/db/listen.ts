@@ -28,7 +28,12 @@ export async function listenToChannel(
     newClient.on('error', () => void newClient.end());
     newClient.on('notification', ({ payload }) => handlers.onPayload(payload ?? ''));
     await newClient.connect();
-    await newClient.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+    try {
+      await newClient.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+    } catch (error) {
+      await newClient.end();
+      throw error;
+    }
     newClient.once('end', () => void reconnect());
     return newClient;
   }

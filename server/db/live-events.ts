@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { definePreparedQuery } from './prepared-query.ts';
 
 export const LIVE_CHANNEL = 'live';
 
@@ -10,13 +11,15 @@ export type LiveEvent =
   | { type: 'listing'; id: string }
   | { type: 'notification' | 'message'; id: string; userId: string };
 
-export async function publishLiveEvents({ db }: Context, events: LiveEvent[]): Promise<void> {
+const sendPayloads = definePreparedQuery(({ db }) =>
+  sql`SELECT pg_notify($1, payload) FROM json_array_elements_text($2) AS payload`.compile(db),
+);
+
+export async function publishLiveEvents(context: Context, events: LiveEvent[]): Promise<void> {
   if (events.length === 0) return;
-  const payloads: string[] = [];
+  const payloads: LiveEvent[][] = [];
   for (let start = 0; start < events.length; start += EVENTS_PER_PAYLOAD) {
-    payloads.push(JSON.stringify(events.slice(start, start + EVENTS_PER_PAYLOAD)));
+    payloads.push(events.slice(start, start + EVENTS_PER_PAYLOAD));
   }
-  await sql`SELECT pg_notify(${LIVE_CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload`.execute(
-    db,
-  );
+  await sendPayloads(context, LIVE_CHANNEL, JSON.stringify(payloads));
 }

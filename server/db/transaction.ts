@@ -1,14 +1,22 @@
 import { RefusalError, type RefusalCode } from '@vanity/core/rules/refusal';
 import pg from 'pg';
 import type { Context } from '../context.ts';
+import { createQueryBuilder } from './connection.ts';
 import { publishLiveEvents, type LiveEvent } from './live-events.ts';
 
 export interface Transaction extends Context {
+  /** The connection behind `db`, for prepared queries. */
+  client: pg.PoolClient;
   /** Published to every server process when the transaction commits. */
   liveEvents: LiveEvent[];
 }
 
+/** COMMIT was sent but not confirmed, so the transaction may or may not have been applied. */
+export class UnconfirmedCommitError extends Error {}
+
 const DEADLOCK_DETECTED = '40P01';
+/** These errors end the session, and can arrive after the commit record has been written. */
+const SESSION_ERROR_CODE = /^(08|57P)/;
 const MAX_ATTEMPT_COUNT = 3;
 
 const REFUSAL_BY_CONSTRAINT: Record<string, { code: RefusalCode; field?: string }> = {
@@ -21,6 +29,36 @@ const REFUSAL_BY_CONSTRAINT: Record<string, { code: RefusalCode; field?: string 
   ownership_proofs_one_open: { code: 'proof_pending' },
 };
 
+function isStatementError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && !SESSION_ERROR_CODE.test(error.code ?? '');
+}
+
+async function attemptTransaction<Result>(
+  context: Context,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await context.pool.connect();
+  // Kysely releases the client when the transaction ends.
+  const connection = createQueryBuilder({
+    connect: async () => client,
+    end: async () => {},
+    options: {},
+  });
+  let isCommitting = false;
+  try {
+    return await connection.transaction().execute(async (db) => {
+      const tx: Transaction = { ...context, db, client, liveEvents: [] };
+      const result = await work(tx);
+      await publishLiveEvents(tx, tx.liveEvents);
+      isCommitting = true;
+      return result;
+    });
+  } catch (error) {
+    if (!isCommitting || isStatementError(error)) throw error;
+    throw new UnconfirmedCommitError('The connection failed during COMMIT', { cause: error });
+  }
+}
+
 /** Runs `work` again after a deadlock, so it must have no effect outside the database. */
 export async function runTransaction<Result>(
   context: Context,
@@ -28,12 +66,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
-      return await context.db.transaction().execute(async (db) => {
-        const tx: Transaction = { ...context, db, liveEvents: [] };
-        const result = await work(tx);
-        await publishLiveEvents(tx, tx.liveEvents);
-        return result;
-      });
+      return await attemptTransaction(context, work);
     } catch (error) {
       if (!(error instanceof pg.DatabaseError)) throw error;
       const refusal = REFUSAL_BY_CONSTRAINT[error.constraint ?? ''];

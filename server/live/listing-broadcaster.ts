@@ -5,76 +5,92 @@ import { sendSerializedFrame, serializeFrame } from './frames.ts';
 import { loadListingFrame } from './listing-frame.ts';
 
 const MIN_FRAME_INTERVAL_MS = 100;
+const MIN_RELOAD_INTERVAL_MS = 10;
 const RETRY_DELAY_MS = 1000;
-const SOCKETS_PER_YIELD = 250;
+const SOCKETS_PER_YIELD = 100;
 
 interface WatchedListing {
-  sockets: Set<WebSocket>;
+  /** The last frame that each watcher was sent. */
+  sentFrames: Map<WebSocket, Buffer | null>;
   latestFrame: Buffer | null;
-  isStale: boolean;
-  isBroadcasting: boolean;
+  requestReload: () => void;
+}
+
+/** Returns a trigger that runs `task` at once, or once more after the current run and its interval. */
+function throttleTask(intervalMs: number, task: () => Promise<void>): () => void {
+  let isRequested = false;
+  let isRunning = false;
+
+  async function runWhileRequested(): Promise<void> {
+    isRunning = true;
+    while (isRequested) {
+      isRequested = false;
+      await Promise.all([delay(intervalMs), task()]);
+    }
+    isRunning = false;
+  }
+
+  return () => {
+    isRequested = true;
+    if (!isRunning) void runWhileRequested();
+  };
+}
+
+function sendLatestFrame({ sentFrames, latestFrame }: WatchedListing, socket: WebSocket): void {
+  if (!latestFrame || sentFrames.get(socket) === latestFrame) return;
+  sentFrames.set(socket, latestFrame);
+  sendSerializedFrame(socket, latestFrame);
+}
+
+/** Reloading runs beside broadcasting, so the last of many watchers gets no stale frame. */
+function createWatchedListing(context: Context, listingId: string): WatchedListing {
+  const requestBroadcast = throttleTask(MIN_FRAME_INTERVAL_MS, async () => {
+    let socketCount = 0;
+    for (const socket of watched.sentFrames.keys()) {
+      sendLatestFrame(watched, socket);
+      if (++socketCount % SOCKETS_PER_YIELD === 0) await yieldToEventLoop();
+    }
+  });
+
+  const requestReload = throttleTask(MIN_RELOAD_INTERVAL_MS, async () => {
+    if (watched.sentFrames.size === 0) return;
+    try {
+      watched.latestFrame = serializeFrame(await loadListingFrame(context, listingId));
+      requestBroadcast();
+    } catch (error) {
+      context.log.warn({ err: error, listingId }, 'Listing frame failed to load');
+      await delay(RETRY_DELAY_MS);
+      requestReload();
+    }
+  });
+
+  const watched: WatchedListing = { sentFrames: new Map(), latestFrame: null, requestReload };
+  return watched;
 }
 
 /** Sends a listing's first change immediately, then at most one frame per interval. */
 export function createListingBroadcaster(context: Context) {
   const watchedListings = new Map<string, WatchedListing>();
 
-  async function broadcastLatestState(listingId: string, watched: WatchedListing): Promise<void> {
-    const frame = serializeFrame(await loadListingFrame(context, listingId));
-    watched.latestFrame = frame;
-    let sentCount = 0;
-    for (const socket of watched.sockets) {
-      sendSerializedFrame(socket, frame);
-      if (++sentCount % SOCKETS_PER_YIELD === 0) await yieldToEventLoop();
-    }
-  }
-
-  async function broadcastWhileStale(listingId: string, watched: WatchedListing): Promise<void> {
-    watched.isBroadcasting = true;
-    while (watched.isStale && watched.sockets.size > 0) {
-      watched.isStale = false;
-      try {
-        await Promise.all([broadcastLatestState(listingId, watched), delay(MIN_FRAME_INTERVAL_MS)]);
-      } catch (error) {
-        context.log.warn({ err: error, listingId }, 'Listing frame failed to load');
-        watched.isStale = true;
-        await delay(RETRY_DELAY_MS);
-      }
-    }
-    watched.isBroadcasting = false;
-  }
-
-  function markStale(listingId: string): void {
-    const watched = watchedListings.get(listingId);
-    if (!watched) return;
-    watched.isStale = true;
-    if (!watched.isBroadcasting) void broadcastWhileStale(listingId, watched);
-  }
-
   return {
-    markStale,
+    markStale(listingId: string) {
+      watchedListings.get(listingId)?.requestReload();
+    },
     markAllStale() {
-      for (const listingId of watchedListings.keys()) markStale(listingId);
+      for (const watched of watchedListings.values()) watched.requestReload();
     },
     addWatcher(listingId: string, socket: WebSocket) {
-      const watched = watchedListings.get(listingId);
-      if (watched) {
-        watched.sockets.add(socket);
-        if (watched.latestFrame) sendSerializedFrame(socket, watched.latestFrame);
-        return;
-      }
-      watchedListings.set(listingId, {
-        sockets: new Set([socket]),
-        latestFrame: null,
-        isStale: false,
-        isBroadcasting: false,
-      });
-      markStale(listingId);
+      const isFirstWatcher = !watchedListings.has(listingId);
+      const watched = watchedListings.get(listingId) ?? createWatchedListing(context, listingId);
+      watchedListings.set(listingId, watched);
+      watched.sentFrames.set(socket, null);
+      if (isFirstWatcher) watched.requestReload();
+      else sendLatestFrame(watched, socket);
     },
     removeWatcher(listingId: string, socket: WebSocket) {
       const watched = watchedListings.get(listingId);
-      watched?.sockets.delete(socket);
-      if (watched?.sockets.size === 0) watchedListings.delete(listingId);
+      watched?.sentFrames.delete(socket);
+      if (watched?.sentFrames.size === 0) watchedListings.delete(listingId);
     },
   };
 }

@@ -1,8 +1,9 @@
 import { checkOrderAction, type OrderAction, type OrderRole } from '@vanity/core/rules/orders';
 import { assertAllowed, RefusalError, requireFound } from '@vanity/core/rules/refusal';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { getEntry, indexById, isAnyOf } from '../db/expressions.ts';
 import { selectListings, type ListingRow } from '../db/listing-rows.ts';
+import { definePreparedQuery } from '../db/prepared-query.ts';
 import type { Orders } from '../db/row-types.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { requireVisible, type Viewer } from '../views/listings.ts';
@@ -48,13 +49,16 @@ export async function lockActiveUser(tx: Transaction, userId: string): Promise<U
   return user;
 }
 
-export async function lockListings(tx: Transaction, listingIds: string[]): Promise<ListingRow[]> {
-  if (listingIds.length === 0) return [];
-  return selectListings(tx)
-    .where(isAnyOf('id', listingIds))
+const selectListingsForUpdate = definePreparedQuery((context) =>
+  selectListings(context)
+    .where(sql<boolean>`id = ANY($1)`)
     .orderBy('id')
     .forNoKeyUpdate()
-    .execute();
+    .compile(),
+);
+
+export async function lockListings(tx: Transaction, listingIds: string[]): Promise<ListingRow[]> {
+  return listingIds.length === 0 ? [] : selectListingsForUpdate(tx, listingIds);
 }
 
 export async function lockListing(tx: Transaction, listingId: string): Promise<ListingRow> {

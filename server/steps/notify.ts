@@ -6,6 +6,7 @@ import { addDuration } from '@vanity/core/rules/time';
 import { sql } from 'kysely';
 import type { NotificationDetails } from '../db/column-types.ts';
 import { toRecordSet } from '../db/expressions.ts';
+import { definePreparedQuery } from '../db/prepared-query.ts';
 import type { Transaction } from '../db/transaction.ts';
 
 export interface NewNotification extends NotificationDetails {
@@ -14,13 +15,20 @@ export interface NewNotification extends NotificationDetails {
   refId: string;
 }
 
+const insertNotifications = definePreparedQuery(({ db }) =>
+  sql`
+    INSERT INTO notifications (id, user_id, kind, ref_id, details, created_at, push_due_at)
+    SELECT added.*, $2::timestamptz, (SELECT $2 FROM device_tokens WHERE user_id = "userId" LIMIT 1)
+    FROM json_to_recordset($1) AS added (id uuid, "userId" uuid, kind text, "refId" text, details jsonb)
+  `.compile(db),
+);
+
 /** Writes notifications. A row with `push_due_at` is also the push job's outbox entry. */
 export async function notifyUsers(
   tx: Transaction,
   notifications: NewNotification[],
 ): Promise<void> {
   if (notifications.length === 0) return;
-  const now = tx.getNow();
   const rows = notifications.map(({ userId, kind, refId, number, amount, count }) => ({
     id: randomUUID(),
     userId,
@@ -28,13 +36,7 @@ export async function notifyUsers(
     refId,
     details: { number: number && pickNumber(number), amount, count },
   }));
-  await sql`
-    INSERT INTO notifications (id, user_id, kind, ref_id, details, created_at, push_due_at)
-    SELECT id, user_id, kind, ref_id, details, ${now},
-      (SELECT ${now}::timestamptz FROM device_tokens WHERE user_id = added.user_id LIMIT 1)
-    FROM ${toRecordSet('notifications', ['id', 'userId', 'kind', 'refId', 'details'], rows)} AS added`.execute(
-    tx.db,
-  );
+  await insertNotifications(tx, JSON.stringify(rows), tx.getNow());
   for (const { id, userId } of rows) tx.liveEvents.push({ type: 'notification', id, userId });
 }
 

@@ -3,8 +3,8 @@ import {
   createStepFunction,
   decideBid,
   getEndAfterBid,
+  getLeader,
   type BidOutcome,
-  type Leader,
 } from '@vanity/core/rules/bidding';
 import { checkCanBid, isListingVisible } from '@vanity/core/rules/listings';
 import { isRefusal, type Refusal } from '@vanity/core/rules/refusal';
@@ -20,16 +20,14 @@ import {
   getBidderKey,
   getReplyKey,
   lockBidBatch,
-  writeBidBatch,
   type BidBatch,
   type BidCommand,
+  type LockPolicy,
 } from './bid-batch.ts';
+import { executeBidWrites, type AuctionState } from './bid-writes.ts';
 
-function getLeader({ highBidderId, highBid, highMaximum }: ListingRow): Leader | null {
-  return highBidderId && highBid && highMaximum
-    ? { bidderId: highBidderId, price: highBid, maximum: highMaximum }
-    : null;
-}
+/** A string means that the bid is undecided, because its batch did not wait for that lock. */
+export type BidResult = ListingDetail | Refusal | 'bidder_locked' | 'listing_locked';
 
 /** Adds an accepted request to the batch's writes and to its in-memory listing. */
 function recordOutcome(
@@ -61,7 +59,11 @@ function recordOutcome(
   if (listing.highBidderId && listing.highBidderId !== leader.bidderId)
     writes.notifications.push({ ...details, userId: listing.highBidderId, kind: 'outbid' });
 
-  const changes = {
+  const state: AuctionState = {
+    id: listing.id,
+    // Each reply gets its own version, so that a client can order it against live frames.
+    version: listing.version + 1,
+    updatedAt: now,
     bidderCount,
     bidRequestCount: listing.bidRequestCount + 1,
     bidCount: listing.bidCount + bids.length,
@@ -76,9 +78,8 @@ function recordOutcome(
     endsAt:
       listing.endsAt && bids.length > 0 ? getEndAfterBid(listing.endsAt, now) : listing.endsAt,
   };
-  // Each reply gets its own version, so that a client can order it against live frames.
-  Object.assign(listing, changes, { version: listing.version + 1 });
-  writes.listingUpdates.set(listing.id, { listing, changes });
+  Object.assign(listing, state);
+  writes.auctionStates.set(listing.id, state);
 }
 
 function decideCommand(
@@ -129,25 +130,32 @@ function decideCommandOnce(
   const reply = decideCommand(context, batch, command, now);
   if (isRefusal(reply)) return reply;
   batch.storedReplies.set(getReplyKey(idempotency), { ...idempotency, reply });
-  batch.writes.idempotencyKeys.push({
-    ...idempotency,
-    reply: JSON.stringify(reply),
-    createdAt: now,
-  });
+  batch.writes.storedReplies.push({ ...idempotency, reply, createdAt: now });
   return reply;
 }
 
-/** Decides bids in arrival order, in one transaction. Returns one result for each command. */
-export function placeBids(
+/** Decides bids in arrival order, in one transaction. */
+export function placeBids<Bid extends { command: BidCommand }>(
   context: Context,
-  commands: BidCommand[],
-): Promise<(ListingDetail | Refusal)[]> {
+  bids: Bid[],
+  lockPolicy: LockPolicy,
+): Promise<Map<Bid, BidResult>> {
+  const commands = bids.map(({ command }) => command);
   return runTransaction(context, async (tx) => {
-    const batch = await lockBidBatch(tx, commands);
+    const batch = await lockBidBatch(tx, commands, lockPolicy);
     // The clock is read after the locks are held, so waiting for them cannot admit a late bid.
     const now = tx.getNow();
-    const results = commands.map((command) => decideCommandOnce(tx, batch, command, now));
-    await writeBidBatch(tx, batch);
+
+    function getResult(command: BidCommand): BidResult {
+      if (!lockPolicy.waitsForBidders && !batch.bidders.has(command.bidderId))
+        return 'bidder_locked';
+      if (!lockPolicy.waitsForListings && !batch.listings.has(command.listingId))
+        return 'listing_locked';
+      return decideCommandOnce(tx, batch, command, now);
+    }
+
+    const results = new Map(bids.map((bid) => [bid, getResult(bid.command)]));
+    await executeBidWrites(tx, batch.writes);
     return results;
   });
 }
