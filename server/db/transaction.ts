@@ -11,12 +11,7 @@ export interface Transaction extends Context {
   liveEvents: LiveEvent[];
 }
 
-/** COMMIT was sent but not confirmed, so the transaction may or may not have been applied. */
-export class UnconfirmedCommitError extends Error {}
-
 const DEADLOCK_DETECTED = '40P01';
-/** These errors end the session, and can arrive after the commit record has been written. */
-const SESSION_ERROR_CODE = /^(08|57P)/;
 const MAX_ATTEMPT_COUNT = 3;
 
 const REFUSAL_BY_CONSTRAINT: Record<string, { code: RefusalCode; field?: string }> = {
@@ -29,10 +24,6 @@ const REFUSAL_BY_CONSTRAINT: Record<string, { code: RefusalCode; field?: string 
   ownership_proofs_one_open: { code: 'proof_pending' },
 };
 
-function isStatementError(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && !SESSION_ERROR_CODE.test(error.code ?? '');
-}
-
 async function attemptTransaction<Result>(
   context: Context,
   work: (tx: Transaction) => Promise<Result>,
@@ -44,19 +35,12 @@ async function attemptTransaction<Result>(
     end: async () => {},
     options: {},
   });
-  let isCommitting = false;
-  try {
-    return await connection.transaction().execute(async (db) => {
-      const tx: Transaction = { ...context, db, client, liveEvents: [] };
-      const result = await work(tx);
-      await publishLiveEvents(tx, tx.liveEvents);
-      isCommitting = true;
-      return result;
-    });
-  } catch (error) {
-    if (!isCommitting || isStatementError(error)) throw error;
-    throw new UnconfirmedCommitError('The connection failed during COMMIT', { cause: error });
-  }
+  return connection.transaction().execute(async (db) => {
+    const tx: Transaction = { ...context, db, client, liveEvents: [] };
+    const result = await work(tx);
+    await publishLiveEvents(tx, tx.liveEvents);
+    return result;
+  });
 }
 
 /** Runs `work` again after a deadlock, so it must have no effect outside the database. */

@@ -3,6 +3,7 @@ import type { WebSocket } from 'ws';
 import type { Context } from '../context.ts';
 import { sendSerializedFrame, serializeFrame } from './frames.ts';
 import { loadListingFrame } from './listing-frame.ts';
+import { throttleTask } from './throttle.ts';
 
 const MIN_FRAME_INTERVAL_MS = 100;
 const MIN_RELOAD_INTERVAL_MS = 10;
@@ -14,26 +15,6 @@ interface WatchedListing {
   sentFrames: Map<WebSocket, Buffer | null>;
   latestFrame: Buffer | null;
   requestReload: () => void;
-}
-
-/** Returns a trigger that runs `task` at once, or once more after the current run and its interval. */
-function throttleTask(intervalMs: number, task: () => Promise<void>): () => void {
-  let isRequested = false;
-  let isRunning = false;
-
-  async function runWhileRequested(): Promise<void> {
-    isRunning = true;
-    while (isRequested) {
-      isRequested = false;
-      await Promise.all([delay(intervalMs), task()]);
-    }
-    isRunning = false;
-  }
-
-  return () => {
-    isRequested = true;
-    if (!isRunning) void runWhileRequested();
-  };
 }
 
 function sendLatestFrame({ sentFrames, latestFrame }: WatchedListing, socket: WebSocket): void {

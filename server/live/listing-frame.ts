@@ -1,9 +1,8 @@
+import type { Bid } from '@vanity/core/api/auctions';
 import type { ServerFrame } from '@vanity/core/api/live';
 import { LIVE_BID_COUNT } from '@vanity/core/rules/limits';
 import { isListingVisible } from '@vanity/core/rules/listings';
-import { toTimestamp } from '@vanity/core/rules/time';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { defineServerState, type Context } from '../context.ts';
 import { createBatchLoader } from '../db/batch-loader.ts';
 import { indexById } from '../db/expressions.ts';
@@ -18,13 +17,15 @@ const selectListingsWithBids = definePreparedQuery((context) => {
     .where(sql<boolean>`bids.listing_id = listings.id AND bids.round = listings.round`)
     .orderBy('sequence', 'desc')
     .limit(sql.lit(LIVE_BID_COUNT));
-  const bidsAsJson = context.db
-    .selectFrom(latestBids.as('bid'))
-    .select(['id', 'listingId', 'bidderNumber', 'isAutomatic', 'createdAt'])
-    .select(sql<string>`amount::text`.as('amount'))
-    .orderBy('sequence', 'desc');
+  const bids = sql<Bid[] | null>`(
+    SELECT json_agg(json_build_object(
+      'id', id, 'listingId', listing_id, 'bidderNumber', bidder_number, 'amount', amount::text,
+      'isAutomatic', is_automatic,
+      'createdAt', to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    ) ORDER BY sequence DESC) FROM ${latestBids} AS bid
+  )`;
   return selectListings(context)
-    .select(jsonArrayFrom(bidsAsJson).as('bids'))
+    .select(bids.as('bids'))
     .where(sql<boolean>`id = ANY($1)`)
     .compile();
 });
@@ -39,10 +40,6 @@ export async function loadListingFrame(context: Context, listingId: string): Pro
   const listing = await getListingLoader(context)(listingId);
   if (!listing || !isListingVisible(listing, null))
     return { type: 'listing_unavailable', listingId };
-  // In JSON, PostgreSQL writes a timestamp with the session's UTC offset.
-  const bids = listing.bids.map((bid) => ({
-    ...bid,
-    createdAt: toTimestamp(Date.parse(bid.createdAt)),
-  }));
+  const bids = listing.bids ?? [];
   return { ...toListing(context, listing, null), type: 'listing', listingId, bids };
 }

@@ -6,7 +6,14 @@ import type { ListingRow } from '../db/listing-rows.ts';
 export function selectBids({ db }: Context) {
   return db
     .selectFrom('bids')
-    .select(['id', 'bids.listingId', 'bids.sequence', 'amount', 'isAutomatic', 'bids.createdAt'])
+    .select([
+      'bids.id',
+      'bids.listingId',
+      'bids.sequence',
+      'amount',
+      'isAutomatic',
+      'bids.createdAt',
+    ])
     .select((eb) =>
       eb
         .selectFrom('auctionBidders')
@@ -23,12 +30,12 @@ export function selectBids({ db }: Context) {
 
 /** Returns the best bid of an eligible bidder who has had no order, if the winner did not pay. */
 export async function findRunnerUp(
-  { db }: Context,
+  context: Context,
   listing: ListingRow,
-): Promise<{ bidderId: string; amount: Money } | undefined> {
+): Promise<{ bidderId: string; bidderNumber: number; amount: Money } | undefined> {
   if (listing.status !== 'expired' || listing.saleMode !== 'auction' || listing.bidCount === 0)
     return undefined;
-  const orders = await db
+  const orders = await context.db
     .selectFrom('orders')
     .select(['buyerId', 'status'])
     .where('listingId', '=', listing.id)
@@ -36,13 +43,11 @@ export async function findRunnerUp(
     .where('source', 'in', ['auction', 'runner_up'])
     .execute();
   if (orders.length === 0 || orders.some((order) => order.status !== 'cancelled')) return undefined;
-  return db
-    .selectFrom('bids')
+  return selectBids(context)
     .innerJoin('users', 'users.id', 'bids.bidderId')
-    .select(['bidderId', 'amount'])
+    .select('bidderId')
     .where('listingId', '=', listing.id)
     .where('round', '=', listing.round)
-    .where('voidedAt', 'is', null)
     .where(
       'bidderId',
       'not in',

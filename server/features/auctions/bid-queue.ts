@@ -1,8 +1,9 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ListingDetail } from '@vanity/core/api/listings';
 import { unwrapResult, type Refusal } from '@vanity/core/rules/refusal';
+import pg from 'pg';
 import { defineServerState, type Context } from '../../context.ts';
-import { UnconfirmedCommitError } from '../../db/transaction.ts';
+import { isDatabaseUnavailable } from '../../db/connection-errors.ts';
 import type { BidCommand, LockPolicy } from './bid-batch.ts';
 import { placeBids, type BidResult } from './place-bids.ts';
 
@@ -56,8 +57,10 @@ function handleResult(context: Context, bid: QueuedBid, result: BidResult): void
 }
 
 function handleError(context: Context, type: QueueType, bid: QueuedBid, error: unknown): void {
-  // Without an idempotency key, a retry would refuse as too low a bid that was in fact stored.
-  const isRetrySafe = !(error instanceof UnconfirmedCommitError) || bid.command.idempotency;
+  // After a lost connection, the batch may have committed. Without an idempotency key, a retry
+  // would then refuse a stored bid as too low.
+  const isRolledBack = error instanceof pg.DatabaseError && !isDatabaseUnavailable(error);
+  const isRetrySafe = isRolledBack || bid.command.idempotency !== null;
   if (isRetrySafe && type !== BIDDER_QUEUE) enqueueBid(context, BIDDER_QUEUE, bid);
   else bid.reject(error);
 }

@@ -33,6 +33,8 @@ export interface BidWrites {
   storedReplies: (Idempotency & { reply: ListingDetail; createdAt: Timestamp })[];
   notifications: NewNotification[];
   firstBidListingIds: string[];
+  /** The listings whose watchers need a new frame. */
+  changedListingIds: Set<string>;
 }
 
 // Foreign keys are checked when the statement ends, so bids can refer to bidders that it adds.
@@ -76,13 +78,14 @@ export function createBidWrites(): BidWrites {
     storedReplies: [],
     notifications: [],
     firstBidListingIds: [],
+    changedListingIds: new Set(),
   };
 }
 
 export async function executeBidWrites(tx: Transaction, writes: BidWrites): Promise<void> {
   const listingIds = [...writes.auctionStates.keys()];
   if (listingIds.length === 0) return;
-  for (const id of listingIds) tx.liveEvents.push({ type: 'listing', id });
+  for (const id of writes.changedListingIds) tx.liveEvents.push({ type: 'listing', id });
   await Promise.all([
     writeRows(
       tx,

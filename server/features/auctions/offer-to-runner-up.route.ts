@@ -22,12 +22,17 @@ export default defineTransactionRoute(
     if (!runnerUp || !users.has(runnerUp.bidderId)) throw new RefusalError('no_runner_up');
     assertAllowed(checkCanPublishNumber(tx, getEntry(users, user.id), listing));
 
-    const { bidderId, amount } = runnerUp;
+    const { bidderId, bidderNumber, amount } = runnerUp;
     const order = await openOrder(tx, { listing, buyerId: bidderId, amount, source: 'runner_up' });
     await updateListing(tx, listing, {
       status: LISTING_TRANSITIONS.relist.to,
       holdOrderId: order.id,
       holdKind: 'auction',
+      // Once sold, the listing must show the price that was paid and not the unpaid winning bid.
+      highBid: amount,
+      highMaximum: amount,
+      highBidderId: bidderId,
+      highBidderNumber: bidderNumber,
     });
     await notifyUsers(tx, [
       { userId: bidderId, kind: 'runner_up_offer', refId: order.id, number: listing, amount },

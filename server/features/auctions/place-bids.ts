@@ -53,17 +53,19 @@ function recordOutcome(
     writes.bids.push({ ...round, ...bid, createdAt: now });
   if (listing.bidCount === 0) writes.firstBidListingIds.push(listing.id);
 
+  // Raising one's own maximum places no bid, and must change nothing that others can see.
+  const isPublic = bids.length > 0;
+  if (isPublic) writes.changedListingIds.add(listing.id);
+
   const details = { refId: listing.id, number: listing, amount: leader.price };
-  if (bids.length > 0)
-    writes.notifications.push({ ...details, userId: listing.sellerId, kind: 'bid' });
+  if (isPublic) writes.notifications.push({ ...details, userId: listing.sellerId, kind: 'bid' });
   if (listing.highBidderId && listing.highBidderId !== leader.bidderId)
     writes.notifications.push({ ...details, userId: listing.highBidderId, kind: 'outbid' });
 
   const state: AuctionState = {
     id: listing.id,
-    // Each reply gets its own version, so that a client can order it against live frames.
-    version: listing.version + 1,
-    updatedAt: now,
+    version: isPublic ? listing.version + 1 : listing.version,
+    updatedAt: isPublic ? now : listing.updatedAt,
     bidderCount,
     bidRequestCount: listing.bidRequestCount + 1,
     bidCount: listing.bidCount + bids.length,
@@ -74,9 +76,7 @@ function recordOutcome(
       leader.bidderId === command.bidderId
         ? getEntry(bidderNumbers, getBidderKey(bidder))
         : listing.highBidderNumber,
-    // Raising a secret maximum places no bid, and an extension would reveal it.
-    endsAt:
-      listing.endsAt && bids.length > 0 ? getEndAfterBid(listing.endsAt, now) : listing.endsAt,
+    endsAt: listing.endsAt && isPublic ? getEndAfterBid(listing.endsAt, now) : listing.endsAt,
   };
   Object.assign(listing, state);
   writes.auctionStates.set(listing.id, state);
