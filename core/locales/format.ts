@@ -22,6 +22,10 @@ export function isolateNumbersInText(text: string): string {
   );
 }
 
+export function formatIban(iban: string): string {
+  return isolateLeftToRight(iban.replace(/(.{4})(?=.)/g, '$1 '));
+}
+
 /** Returns Western digits in groups of three, without a zero fraction: `128,500` or `20.01`. */
 export function groupDigits(amount: string): string {
   return amount.replace(/\.00$/, '').replace(/\B(?=(\d{3})+(\.|$))/g, ',');
@@ -30,7 +34,7 @@ export function groupDigits(amount: string): string {
 /** `timeZone` defaults to the device's own. */
 export function createFormatters(locale: Locale, timeZone?: string) {
   function createDateFormatter(options: Intl.DateTimeFormatOptions) {
-    const format = new Intl.DateTimeFormat(INTL_LOCALES[locale], { ...options, timeZone });
+    const format = new Intl.DateTimeFormat(INTL_LOCALES[locale], { timeZone, ...options });
     return (time: Timestamp) => format.format(new Date(time));
   }
 
@@ -52,6 +56,13 @@ export function createFormatters(locale: Locale, timeZone?: string) {
       locale === 'en' ? `AED\u00a0${formatAmount(amount)}` : `${formatAmount(amount)}\u00a0د.إ`,
     formatYear: createDateFormatter({ year: 'numeric' }),
     formatDate: createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
+    /** Formats a YYYY-MM-DD date, which has no time zone. */
+    formatDay: createDateFormatter({
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+      timeZone: 'UTC',
+    }),
     formatTime: createDateFormatter({ hour: 'numeric', minute: '2-digit' }),
     formatDateTime: createDateFormatter({
       day: 'numeric',

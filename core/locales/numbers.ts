@@ -1,5 +1,8 @@
 import type { TextCatalog } from './catalog.ts';
 
+/** The plate lengths, each of which has a `digitsN` name. */
+export const PLATE_DIGIT_COUNTS = [1, 2, 3, 4, 5] as const;
+
 export const numberTexts = {
   appName: { en: 'Vanity Numbers', ar: 'أرقام مميزة' },
   plate: { en: 'Plate', ar: 'لوحة' },

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslator } from '../state/preferences.ts';
+import { IconButton } from './button.tsx';
+import { DirectionView } from './direction.tsx';
+import { Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { GAP, READING_WIDTH, SCREEN_PADDING, usePalette } from './theme.ts';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons that stay visible below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet on phones and a centred dialog on wide screens. It is open while mounted. */
+export function Sheet({ title, onClose, children, footer }: Props) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { translate, isRightToLeft } = useTranslator();
+  const isWide = useWindowDimensions().width > READING_WIDTH;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.overlay,
+          isWide && styles.wideOverlay,
+          { backgroundColor: palette.scrim, paddingTop: insets.top + SCREEN_PADDING },
+        ]}
+      >
+        <DirectionView
+          direction={isRightToLeft ? 'rtl' : 'ltr'}
+          style={[
+            styles.sheet,
+            isWide && styles.wideSheet,
+            { backgroundColor: palette.background, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Row style={styles.header}>
+            <Text fills variant="heading" role="heading">
+              {title}
+            </Text>
+            <IconButton icon="close" label={translate('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Row gap={10} style={styles.footer}>
+              {footer}
+            </Row>
+          )}
+        </DirectionView>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideOverlay: { justifyContent: 'center' },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
+  wideSheet: { maxWidth: 520, borderRadius: 24, marginBottom: SCREEN_PADDING },
+  header: { paddingStart: SCREEN_PADDING, paddingEnd: 6, paddingTop: 8 },
+  content: { gap: GAP, padding: SCREEN_PADDING, paddingTop: 4 },
+  footer: { padding: SCREEN_PADDING, paddingTop: 4 },
+});

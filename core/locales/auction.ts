@@ -1,0 +1,80 @@
+import type { TextCatalog } from './catalog.ts';
+
+export const auctionTexts = {
+  placeBid: { en: 'Place bid', ar: 'زايد الآن' },
+  highestBid: { en: 'Highest bid', ar: 'أعلى مزايدة' },
+  endsIn: { en: 'Ends in', ar: 'ينتهي بعد' },
+  nextBid: { en: 'Next bid from {{amount, money}}.', ar: 'المزايدة التالية من {{amount, money}}.' },
+  extensionHint: {
+    en: 'A bid now adds {{minutes, integer}} minutes.',
+    ar: 'أي مزايدة الآن تمدّد المزاد {{minutes, integer}} دقائق.',
+  },
+  extended: {
+    en: 'The auction was extended to {{time, timestamp}}.',
+    ar: 'مُدّد المزاد حتى {{time, timestamp}}.',
+  },
+  leading: { en: 'You are leading', ar: 'أنت في الصدارة' },
+  outbid: { en: 'You have been outbid', ar: 'تم تجاوز مزايدتك' },
+  won: { en: 'You won', ar: 'فزت بالمزاد' },
+  highestBidder: { en: 'Your bid was highest', ar: 'مزايدتك هي الأعلى' },
+  reserveMet: { en: 'Reserve met', ar: 'بلغ السعر الاحتياطي' },
+  reserveNotMet: { en: 'Reserve not met', ar: 'لم يبلغ السعر الاحتياطي' },
+  ownReserve: { en: 'Your reserve: {{amount, money}}', ar: 'سعرك الاحتياطي: {{amount, money}}' },
+  ownMaximum: { en: 'Your maximum: {{amount, money}}', ar: 'حدّك الأقصى: {{amount, money}}' },
+  ownBid: { en: 'Your bid: {{amount, money}}', ar: 'مزايدتك: {{amount, money}}' },
+  bidKind: { en: 'How to bid', ar: 'طريقة المزايدة' },
+  kind_plain: { en: 'Single bid', ar: 'مزايدة واحدة' },
+  kind_maximum: { en: 'Automatic bid', ar: 'مزايدة تلقائية' },
+  amount_plain: { en: 'Your bid', ar: 'مزايدتك' },
+  amount_maximum: { en: 'Your maximum', ar: 'حدّك الأقصى' },
+  maximumHint: {
+    en: 'We bid just enough to keep you in the lead, up to your secret maximum.',
+    ar: 'نزايد عنك بأقل مبلغ يُبقيك في الصدارة، حتى حدّك الأقصى السرّي.',
+  },
+  suggestions: { en: 'Suggested amounts', ar: 'مبالغ مقترحة' },
+  commitment: {
+    en: 'A bid is a promise to pay if you win.',
+    ar: 'المزايدة التزام بالدفع عند الفوز.',
+  },
+  largeBid: {
+    en: '{{amount, money}} is far above the minimum of {{minimum, money}}. Is that what you meant?',
+    ar: 'مبلغ {{amount, money}} أعلى بكثير من أقل مزايدة، وهي {{minimum, money}}. هل هذا ما تقصده؟',
+  },
+  confirmLargeBid: { en: 'Yes, bid {{amount, money}}', ar: 'نعم، زايد بمبلغ {{amount, money}}' },
+  changeAmount: { en: 'Change the amount', ar: 'تعديل المبلغ' },
+  nowLeading: {
+    en: 'You lead at {{amount, money}}.',
+    ar: 'أنت في الصدارة بمبلغ {{amount, money}}.',
+  },
+  beaten: {
+    en: "Another bidder's automatic bid beat yours. The price is now {{amount, money}}.",
+    ar: 'تجاوزتك مزايدة تلقائية لمزايد آخر، والسعر الآن {{amount, money}}.',
+  },
+  bidCount: {
+    en: { one: '1 bid', other: '{{count, integer}} bids' },
+    ar: {
+      zero: 'لا مزايدات',
+      one: 'مزايدة واحدة',
+      two: 'مزايدتان',
+      few: '{{count, integer}} مزايدات',
+      many: '{{count, integer}} مزايدة',
+      other: '{{count, integer}} مزايدة',
+    },
+  },
+  history: { en: 'Bid history', ar: 'سجل المزايدات' },
+  fullHistory: { en: 'Full history', ar: 'السجل الكامل' },
+  priceChart: { en: 'Chart of the price, bid by bid', ar: 'مخطط السعر مع كل مزايدة' },
+  automatic: { en: 'Automatic', ar: 'تلقائية' },
+  backToListing: { en: 'Back to the listing', ar: 'العودة إلى الإعلان' },
+  myBids: { en: 'My bids', ar: 'مزايداتي' },
+  noBids: { en: 'No bids yet', ar: 'لا مزايدات بعد' },
+  noBidsMessage: {
+    en: 'Auctions you bid in will appear here.',
+    ar: 'ستظهر هنا المزادات التي تشارك فيها.',
+  },
+  offerToRunnerUp: { en: 'Offer to runner-up', ar: 'اعرضه على المزايد التالي' },
+  runnerUpMessage: {
+    en: 'The winner did not pay. Hold the number for the next bidder, at their bid of {{amount, money}}?',
+    ar: 'لم يدفع الفائز. هل تحجز الرقم للمزايد التالي بقيمة مزايدته {{amount, money}}؟',
+  },
+} satisfies TextCatalog;

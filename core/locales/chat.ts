@@ -1,0 +1,45 @@
+import type { TextCatalog } from './catalog.ts';
+
+export const chatTexts = {
+  chat: { en: 'Chat', ar: 'محادثة' },
+  message: { en: 'Message', ar: 'رسالتك' },
+  send: { en: 'Send', ar: 'إرسال' },
+  sending: { en: 'Sending', ar: 'جارٍ الإرسال' },
+  sentAt: { en: 'Sent {{time, time}}', ar: 'أُرسلت {{time, time}}' },
+  notSent: { en: 'Not sent', ar: 'لم تُرسل' },
+  sendAgain: { en: 'Send again', ar: 'أعد الإرسال' },
+  deletedMessage: { en: 'This message was deleted.', ar: 'حُذفت هذه الرسالة.' },
+  today: { en: 'Today', ar: 'اليوم' },
+  yesterday: { en: 'Yesterday', ar: 'أمس' },
+  lastSeen: { en: 'Last seen {{time}}', ar: 'آخر ظهور {{time}}' },
+  unreadCount: { en: 'Unread: {{total, integer}}', ar: 'غير المقروءة: {{total, integer}}' },
+  unavailable: { en: 'Chat unavailable', ar: 'المحادثة غير متاحة' },
+  noChats: { en: 'No chats yet', ar: 'لا محادثات بعد' },
+  noChatsMessage: {
+    en: 'Open a number and tap Chat to ask a question or make an offer.',
+    ar: 'افتح أي رقم واضغط «محادثة» لتسأل أو تقدّم عرضًا.',
+  },
+  startTitle: { en: 'Start the conversation', ar: 'ابدأ المحادثة' },
+  safetyAdvice: {
+    en: 'Pay only inside the app, where your money is held until transfer.',
+    ar: 'ادفع داخل التطبيق فقط، حيث يبقى مبلغك محفوظًا حتى نقل الملكية.',
+  },
+  offer: { en: 'Offer', ar: 'عرض' },
+  offerOf: { en: 'Offer of {{amount, money}}', ar: 'عرض بقيمة {{amount, money}}' },
+  offerAmount: { en: 'Your offer', ar: 'قيمة عرضك' },
+  offerMessage: {
+    en: 'If the seller accepts, you commit to paying this amount plus the {{percent, integer}}% fee.',
+    ar: 'إن قبل البائع فأنت ملتزم بدفع هذا المبلغ مع عمولة {{percent, integer}}٪.',
+  },
+  sendOffer: { en: 'Send offer', ar: 'أرسل العرض' },
+  offerExpires: { en: 'Open until {{time, timestamp}}', ar: 'ساري حتى {{time, timestamp}}' },
+  offer_open: { en: 'Awaiting answer', ar: 'بانتظار الرد' },
+  offer_accepted: { en: 'Accepted', ar: 'مقبول' },
+  offer_declined: { en: 'Declined', ar: 'مرفوض' },
+  offer_expired: { en: 'Expired', ar: 'منتهٍ' },
+  accept: { en: 'Accept', ar: 'قبول' },
+  acceptMessage: {
+    en: 'The number will be held for this buyer at {{amount, money}} while they pay.',
+    ar: 'سيُحجز الرقم لهذا المشتري بسعر {{amount, money}} خلال مهلة الدفع.',
+  },
+} satisfies TextCatalog;
