@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { DevServer } from '../start-dev-server.ts';
 import { seedDemoAccounts } from './accounts.ts';
 import { seedDemoListings } from './listings.ts';
+import { seedDemoSales } from './sales.ts';
 
 /** Dev servers that start together on one database seed it one after the other. */
 export async function seedDemoData(server: DevServer, listingCount: number): Promise<void> {
@@ -10,7 +11,8 @@ export async function seedDemoData(server: DevServer, listingCount: number): Pro
     await sql`SELECT pg_advisory_lock(hashtext('demo data'))`.execute(connection);
     try {
       await seedDemoAccounts(server);
-      if (listingCount > 0) await seedDemoListings(server, listingCount);
+      if (listingCount > 0)
+        await Promise.all([seedDemoListings(server, listingCount), seedDemoSales(server)]);
     } finally {
       await sql`SELECT pg_advisory_unlock_all(); RESET ALL`.execute(connection);
     }
