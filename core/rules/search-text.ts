@@ -77,7 +77,7 @@ function splitWords(text: string): string[] {
     .replace(/[A-Z\u0621-\u06d3][A-Z.\u0621-\u06d3]*/g, (letters) =>
       /^[XYZ]+$/.test(letters) ? letters : ` ${letters} `,
     )
-    .split(/[\s()/_\u2010-\u2013-]+/)
+    .split(/[\s()/_.,#\u2010-\u2015\u2212-]+/)
     .filter((word) => word !== '');
 }
 
@@ -90,7 +90,7 @@ export function parseSearchText(text: string): SearchText | Refusal {
 
   const typedTerm = words
     .join('')
-    .replace(/^(\+971|00971(?=.{3}))0?/, '0')
+    .replace(/^(\+971|\+?00971(?=.{3}))0*/, '0')
     .replace(/\*+/g, '*');
   const typedDigits = stripPhonePunctuation(typedTerm);
   if (typedDigits !== null) {

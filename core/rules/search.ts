@@ -37,7 +37,7 @@ export function parsePhonePrefix(text: string): string | Refusal {
 }
 
 /** Replaces the mask's letters with every assignment of distinct digits: at most 720 masks. */
-function expandMaskLetters(mask: string, availableDigits = '0123456789'): string[] {
+export function expandMaskLetters(mask: string, availableDigits = '0123456789'): string[] {
   const letter = /[XYZ]/.exec(mask)?.[0];
   if (letter === undefined) return [mask];
   return availableDigits
