@@ -1,7 +1,6 @@
-import type { VanityNumber } from '@vanity/core/rules/numbers';
 import type { SearchQuery } from '@vanity/core/rules/search';
+import type { SearchableListing } from '@vanity/core/rules/search-match';
 import type { SearchText } from '@vanity/core/rules/search-text';
-import type { ListingColumns } from './listing-rows.ts';
 
 // A feature is a fact about a listing, such as `contains:77` or `region:dubai`. A listing that
 // matches a search has all the features of that search. The converse does not hold.
@@ -11,9 +10,10 @@ import type { ListingColumns } from './listing-rows.ts';
 export const UNIVERSAL_FEATURE = 'listing';
 
 /** How many digits, counted from each edge of a number, have features for their position. */
-const EDGE_DEPTHS = { start: 5, end: 7 };
+const EDGE_DEPTHS = { start: 4, end: 7 };
 type Edge = keyof typeof EDGE_DEPTHS;
 
+const MAX_PAIR_DISTANCE = 4;
 const MAX_AFFIX_LENGTH = 4;
 const NGRAM_LENGTH = 3;
 const MIN_SHAPE_LENGTH = 4;
@@ -41,6 +41,16 @@ function getShape(text: string): string {
   return text.replace(/./g, (character) => String(text.indexOf(character)));
 }
 
+/** The digits at two positions. One digit alone would narrow a search too little. */
+function getPairFeature(
+  edge: Edge,
+  digits: string,
+  outerIndex: number,
+  innerIndex: number,
+): string {
+  return `${edge}_pair:${outerIndex}:${innerIndex}:${digits[outerIndex]}${digits[innerIndex]}`;
+}
+
 function getValueEdgeFeatures(value: string, edge: Edge): string[] {
   const digits = readFromEdge(value, edge);
   const features = [];
@@ -49,8 +59,9 @@ function getValueEdgeFeatures(value: string, edge: Edge): string[] {
     if (affix.length <= MAX_AFFIX_LENGTH) features.push(`${edge}:${affix}`);
     if (affix.length >= MIN_SHAPE_LENGTH && new Set(affix).size <= MASK_LETTER_COUNT)
       features.push(`${edge}_shape:${getShape(affix)}`);
-    if (index > 0) features.push(`${edge}_digit:${index}:${digits[index]}`);
     for (let earlierIndex = 0; earlierIndex < index; earlierIndex++) {
+      if (index - earlierIndex <= MAX_PAIR_DISTANCE)
+        features.push(getPairFeature(edge, digits, earlierIndex, index));
       if (digits[earlierIndex] === digits[index])
         features.push(`${edge}_equal:${earlierIndex}:${index}`);
     }
@@ -58,17 +69,13 @@ function getValueEdgeFeatures(value: string, edge: Edge): string[] {
   return features;
 }
 
-function getNumberFeatures({ type, value }: VanityNumber): string[] {
-  const runPrefixes = getLongRuns(value).flatMap((run) =>
+function getSubstringFeatures(value: string): string[] {
+  const runs = getLongRuns(value).flatMap((run) =>
     Array.from(run.slice(NGRAM_LENGTH), (_, index) => run.slice(index)),
   );
-  const substrings = [...getNgrams(value, 2), ...getNgrams(value, NGRAM_LENGTH), ...runPrefixes];
-  return [
-    ...substrings.map((substring) => `contains:${substring}`),
-    ...getValueEdgeFeatures(value, 'start'),
-    ...getValueEdgeFeatures(value, 'end'),
-    ...(type === 'plate' ? [] : ['phone']),
-  ];
+  return [...getNgrams(value, 2), ...getNgrams(value, NGRAM_LENGTH), ...runs].map(
+    (substring) => `contains:${substring}`,
+  );
 }
 
 /** Returns the features of the filters that are set, rarest first. */
@@ -80,9 +87,11 @@ function getFilterFeatures(
   ).flatMap((name) => (filters[name] ? `${name}:${filters[name]}` : []));
 }
 
-export function getListingFeatures(listing: ListingColumns): string[] {
+export function getListingFeatures(listing: SearchableListing): string[] {
   return [
-    ...getNumberFeatures(listing),
+    ...getSubstringFeatures(listing.value),
+    ...getValueEdgeFeatures(listing.value, 'start'),
+    ...getValueEdgeFeatures(listing.value, 'end'),
     ...getFilterFeatures(listing),
     ...listing.patterns.map((pattern) => `pattern:${pattern}`),
     `digitCount:${listing.value.length}`,
@@ -100,12 +109,17 @@ function getMaskEdgeFeatures(mask: string, edge: Edge): string[] {
   const features = [];
   if (affix) features.push(`${edge}:${affix}`);
   if (shape) features.push(`${edge}_shape:${shape}`);
+  let previousDigitIndex = affix ? affix.length - 1 : -Infinity;
   for (let index = affix.length + shape.length; index < characters.length; index++) {
     const character = characters.charAt(index);
     const firstIndex = characters.indexOf(character);
-    if (/\d/.test(character)) features.push(`${edge}_digit:${index}:${character}`);
-    else if (character !== '?' && firstIndex < index)
+    if (/\d/.test(character)) {
+      if (index - previousDigitIndex <= MAX_PAIR_DISTANCE)
+        features.push(getPairFeature(edge, characters, previousDigitIndex, index));
+      previousDigitIndex = index;
+    } else if (character !== '?' && firstIndex < index) {
       features.push(`${edge}_equal:${firstIndex}:${index}`);
+    }
   }
   return features;
 }
@@ -124,23 +138,20 @@ function getMaskFeatures(mask: string): string[] {
   ];
 }
 
-function getTermFeatureSets(term: SearchText['term']): string[][] {
+function getTermFeatureSets(term: SearchText['term'], isPlateSearch: boolean): string[][] {
   if (!term) return [[]];
-  if (term.kind === 'digits') {
-    const plate = term.numericCodePlate;
-    const substringFeatures = getMaskFeatures(`*${term.digits}*`);
-    if (!plate) return [substringFeatures];
-    const plateFilters = { plateCode: plate.plateCode, digitCount: plate.value.length };
-    return [
-      substringFeatures,
-      [...getMaskFeatures(`*${plate.value}*`), ...getFilterFeatures(plateFilters)],
-    ];
+  if (term.kind === 'mask') {
+    if (term.mask.includes('*')) return [getMaskFeatures(term.mask)];
+    const digitCount = isPlateSearch ? term.mask.length : null;
+    return [[...getMaskFeatures(`*${term.mask}`), ...getFilterFeatures({ digitCount })]];
   }
-  if (term.mask.includes('*')) return [getMaskFeatures(term.mask)];
-  const endFeatures = getMaskFeatures(`*${term.mask}`);
+  const plate = term.numericCodePlate;
+  const substringFeatures = getMaskFeatures(`*${term.digits}*`);
+  if (!plate) return [substringFeatures];
+  const plateFilters = { plateCode: plate.plateCode, digitCount: plate.value.length };
   return [
-    [...endFeatures, 'phone'],
-    [...endFeatures, `digitCount:${term.mask.length}`],
+    substringFeatures,
+    [...getMaskFeatures(`*${plate.value}*`), ...getFilterFeatures(plateFilters)],
   ];
 }
 
@@ -150,8 +161,11 @@ export function getSearchFeatureSets(query: SearchQuery, text: SearchText): stri
     ...getFilterFeatures(text),
     ...getFilterFeatures(query),
     ...(query.prefix ? getMaskFeatures(`${query.prefix}*`) : []),
+    ...(query.sort === 'ending_soon' ? getFilterFeatures({ saleMode: 'auction' }) : []),
   ];
-  return getTermFeatureSets(text.term).map((termFeatures) => [
+  const plateFilter = query.region ?? query.plateCode ?? text.region ?? text.plateCode;
+  const isPlateSearch = query.type === 'plate' || plateFilter !== null;
+  return getTermFeatureSets(text.term, isPlateSearch).map((termFeatures) => [
     ...new Set([...termFeatures, ...filterFeatures]),
   ]);
 }

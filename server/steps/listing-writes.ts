@@ -90,8 +90,7 @@ export async function updateListings(tx: Transaction, updates: ListingUpdate[]):
   const priceEvents = updates.flatMap((update) => getPriceEvent(update) ?? []);
   const records = updates.map(({ listing, changes }) => ({
     ...Object.assign(listing, changes, { version: listing.version + 1, updatedAt }),
-    // A bid would rewrite one GIN entry for each token. A job restores them when bidding pauses.
-    searchTokens: changes.highBid ? null : getSearchTokens(listing),
+    searchTokens: getSearchTokens(listing),
   }));
   const changedColumns = new Set(updates.flatMap(({ changes }) => Object.keys(changes)));
   await writeColumns(tx, [...changedColumns, 'version', 'updatedAt', 'searchTokens'], records);

@@ -38,6 +38,7 @@ export interface BidWrites {
 }
 
 // Foreign keys are checked when the statement ends, so bids can refer to bidders that it adds.
+// search_tokens encodes the price, so a bid clears it. A job restores it when bidding pauses.
 const writeRows = definePreparedQuery(({ db }) =>
   sql`
     WITH added_bidders AS (
@@ -61,7 +62,7 @@ const writeRows = definePreparedQuery(({ db }) =>
     SET version = state.version, updated_at = "updatedAt", bidder_count = "bidderCount",
       bid_request_count = "bidRequestCount", bid_count = "bidCount", high_bid = "highBid",
       high_maximum = "highMaximum", high_bidder_id = "highBidderId",
-      high_bidder_number = "highBidderNumber", ends_at = "endsAt"
+      high_bidder_number = "highBidderNumber", ends_at = "endsAt", search_tokens = NULL
     FROM json_to_recordset($5) AS state (id uuid, version int, "updatedAt" timestamptz,
       "bidderCount" int, "bidRequestCount" int, "bidCount" int, "highBid" numeric,
       "highMaximum" numeric, "highBidderId" uuid, "highBidderNumber" int, "endsAt" timestamptz)

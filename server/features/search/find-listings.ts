@@ -1,70 +1,74 @@
 import type { Page, PageQuery } from '@vanity/core/api/definition';
-import { getShownPrice } from '@vanity/core/rules/listings';
-import { buildMaskPattern, type SearchQuery } from '@vanity/core/rules/search';
-import type { DigitsTerm, SearchText } from '@vanity/core/rules/search-text';
-import { sql, type RawBuilder } from 'kysely';
+import { RefusalError } from '@vanity/core/rules/refusal';
+import type { SearchQuery } from '@vanity/core/rules/search';
+import type { SearchText } from '@vanity/core/rules/search-text';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
+import { getErrorCode } from '../../db/connection-errors.ts';
 import { selectListings, type ListingRow } from '../../db/listing-rows.ts';
 import { decodeCursor, toPage } from '../../db/pagination.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { buildExactCondition, buildSearchCondition } from '../../db/search-condition.ts';
+import {
+  planCommonMatches,
+  planLookup,
+  planRareMatches,
+  type PageRequest,
+  type Plan,
+} from './search-plans.ts';
+import { SORT_ORDERS } from './sort-orders.ts';
 
-const timeKey = z.iso.datetime();
-const priceKey = z.string().regex(/^\d{1,12}\.\d\d$/);
+const OPEN_MASK_TIMEOUT_MS = 2000;
+const QUERY_CANCELED = '57014';
 
-const SORT_ORDERS = {
-  newest: {
-    column: 'listedAt',
-    direction: 'desc',
-    keySchema: timeKey,
-    getKey: (row: ListingRow) => row.listedAt,
-  },
-  price_asc: { column: 'shownPrice', direction: 'asc', keySchema: priceKey, getKey: getShownPrice },
-  price_desc: {
-    column: 'shownPrice',
-    direction: 'desc',
-    keySchema: priceKey,
-    getKey: getShownPrice,
-  },
-  ending_soon: {
-    column: 'endsAt',
-    direction: 'asc',
-    keySchema: timeKey,
-    getKey: (row: ListingRow) => row.endsAt,
-  },
-} as const;
-
-function buildExactCondition({
-  digits,
-  exactValue,
-  numericCodePlate: plate,
-}: DigitsTerm): RawBuilder<boolean> {
-  const isCodedPlate = plate
-    ? sql`(plate_code, value) IS NOT DISTINCT FROM (${plate.plateCode}, ${plate.value})`
-    : sql`false`;
-  return sql`(value IN (${digits}, ${exactValue}) OR ${isCodedPlate})`;
+function fetchRows(context: Context, request: PageRequest, plan: Plan): Promise<ListingRow[]> {
+  const { column, direction } = request.order;
+  return selectListings(context)
+    .where(sql<boolean>`id = ANY(${plan}::uuid[])`)
+    .orderBy(column, direction)
+    .orderBy('id', direction)
+    .limit(request.rowCount)
+    .execute();
 }
 
-function buildConditions(query: SearchQuery, { term, ...text }: SearchText): RawBuilder<unknown>[] {
-  const conditions = [sql`search_status = ${query.status ?? 'active'}`];
-  for (const column of ['type', 'saleMode', 'region', 'plateCode', 'ownerVerified'] as const) {
-    if (query[column]) conditions.push(sql`${sql.ref(column)} = ${query[column]}`);
+async function findRows(context: Context, request: PageRequest): Promise<ListingRow[]> {
+  const rows = await fetchRows(context, request, planCommonMatches(request));
+  return rows.length > 0 ? rows : fetchRows(context, request, planRareMatches(request));
+}
+
+async function findPage(
+  context: Context,
+  query: SearchQuery & PageQuery,
+  text: SearchText,
+): Promise<Page<ListingRow>> {
+  const order = SORT_ORDERS[query.sort ?? 'newest'];
+  const positionSchema = z.object({ isExact: z.boolean(), key: order.keySchema, id: z.guid() });
+  const after = query.cursor ? decodeCursor(query.cursor, positionSchema) : null;
+  const condition = buildSearchCondition(query, text);
+  const request: PageRequest = { query, text, condition, order, after, rowCount: query.limit + 1 };
+
+  let exactRows: ListingRow[] = [];
+  let otherRows: ListingRow[];
+  if (query.sort || text.term?.kind !== 'digits') {
+    otherRows = await findRows(context, request);
+  } else {
+    const isExact = buildExactCondition(text.term);
+    const isPastExactRows = after !== null && !after.isExact;
+    [exactRows, otherRows] = await Promise.all([
+      isPastExactRows ? [] : fetchRows(context, request, planLookup(request, isExact)),
+      findRows(context, {
+        ...request,
+        condition: sql`${condition} AND NOT ${isExact}`,
+        after: isPastExactRows ? after : null,
+      }),
+    ]);
   }
-  if (text.region) conditions.push(sql`region = ${text.region}`);
-  if (text.plateCode) conditions.push(sql`plate_code = ${text.plateCode}`);
-  if (query.pattern) conditions.push(sql`patterns @> ${[query.pattern]}`);
-  if (query.digitCount) conditions.push(sql`length(value) = ${query.digitCount}`);
-  if (query.prefix) conditions.push(sql`value LIKE ${`${query.prefix}%`}`);
-  if (query.minPrice) conditions.push(sql`shown_price >= ${query.minPrice}`);
-  if (query.maxPrice) conditions.push(sql`shown_price <= ${query.maxPrice}`);
-  if (query.sort === 'ending_soon') conditions.push(sql`ends_at IS NOT NULL`);
-  if (term?.kind === 'digits')
-    conditions.push(sql`(value LIKE ${`%${term.digits}%`} OR ${buildExactCondition(term)})`);
-  if (term?.kind === 'mask') {
-    conditions.push(
-      sql`value ~ CASE WHEN type = 'plate' THEN ${buildMaskPattern(term.mask, true)} ELSE ${buildMaskPattern(term.mask, false)} END`,
-    );
-  }
-  return conditions;
+  return toPage([...exactRows, ...otherRows], query.limit, (row) => ({
+    isExact: exactRows.includes(row),
+    key: order.getKey(row),
+    id: row.id,
+  }));
 }
 
 export async function findListings(
@@ -72,27 +76,16 @@ export async function findListings(
   query: SearchQuery & PageQuery,
   text: SearchText,
 ): Promise<Page<ListingRow>> {
-  const { column, direction, keySchema, getKey } = SORT_ORDERS[query.sort ?? 'newest'];
-  const isExact =
-    !query.sort && text.term?.kind === 'digits'
-      ? buildExactCondition(text.term)
-      : sql<boolean>`false`;
-  let listings = selectListings(context)
-    .select(isExact.as('isExact'))
-    .where(sql<boolean>`${sql.join(buildConditions(query, text), sql` AND `)}`);
-  if (query.cursor) {
-    const position = decodeCursor(query.cursor, z.tuple([z.boolean(), keySchema, z.guid()]));
-    listings = listings.where(
-      sql`(${isExact}, ${sql.ref(column)}, id)`,
-      direction === 'asc' ? '>' : '<',
-      sql`(${sql.join(position)})`,
-    );
+  // The part of a mask between two stars may have no token, and then every listing is read.
+  const isOpenMask = text.term?.kind === 'mask' && /\*.+\*/.test(text.term.mask);
+  if (!isOpenMask) return findPage(context, query, text);
+  try {
+    return await runTransaction(context, async (tx) => {
+      await sql`SET LOCAL statement_timeout = ${sql.lit(OPEN_MASK_TIMEOUT_MS)}`.execute(tx.db);
+      return findPage(tx, query, text);
+    });
+  } catch (error) {
+    if (getErrorCode(error) !== QUERY_CANCELED) throw error;
+    throw new RefusalError('search_too_broad', { field: 'q' });
   }
-  const rows = await listings
-    .orderBy('isExact', direction)
-    .orderBy(column, direction)
-    .orderBy('id', direction)
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(rows, query.limit, (row) => [row.isExact, getKey(row), row.id]);
 }
