@@ -6,13 +6,14 @@ import { sql } from 'kysely';
 import { defineTransactionRoute } from '../../define.ts';
 import { lockUser } from '../../steps/locks.ts';
 import { findVisibleListing, toListing } from '../../views/listings.ts';
+import { hashSavedSearchFeatures } from './saved-search-features.ts';
 
 export default defineTransactionRoute(
   'POST /v1/wishlist',
   async (tx, { user, body: { listingId, savedQuery } }) => {
     if (!listingId && !savedQuery) throw new RefusalError('missing_field', { field: 'listingId' });
     if (listingId && savedQuery) throw new RefusalError('invalid_field', { field: 'savedQuery' });
-    unwrapResult(parseSearchText(savedQuery?.q ?? ''));
+    const text = unwrapResult(parseSearchText(savedQuery?.q ?? ''));
     await lockUser(tx, user.id);
     const listing = listingId
       ? toListing(tx, await findVisibleListing(tx, listingId, null), user)
@@ -39,6 +40,7 @@ export default defineTransactionRoute(
         userId: user.id,
         listingId,
         savedQuery,
+        featureHashes: savedQuery && hashSavedSearchFeatures(savedQuery, text),
         savedPrice: listing && getShownPrice(listing),
         createdAt: tx.getNow(),
       })

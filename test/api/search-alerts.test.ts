@@ -1,0 +1,187 @@
+import { MINUTE_MS } from '@vanity/core/rules/time';
+import * as fc from 'fast-check';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { placeBid } from '../support/marketplace.ts';
+import {
+  insertGeneratedListings,
+  scanListings,
+  searchArbitrary,
+  toSearchQuery,
+} from '../support/search-model.ts';
+import { setUpMarketplace } from '../support/set-up-marketplace.ts';
+
+const marketplace = setUpMarketplace();
+let seller;
+let buyer;
+
+beforeAll(async () => {
+  seller = await marketplace.createUser('Test seller');
+});
+beforeEach(async () => {
+  buyer = await marketplace.createUser('Test buyer');
+});
+
+const saveSearch = (savedQuery, user = buyer) =>
+  user.call('POST /v1/wishlist', { body: { savedQuery } });
+const publishListing = (fields) => marketplace.publishListing(seller, fields);
+const editListing = ({ id }, body) => seller.call('PATCH /v1/listings/:id', { id, body });
+
+async function listAlerts() {
+  const { items } = await buyer.call('GET /v1/notifications');
+  return items.filter(({ kind }) => kind === 'search_match');
+}
+
+async function listAlertsAfter(durationMs) {
+  await marketplace.advanceClock(durationMs);
+  return listAlerts();
+}
+
+test('a published match alerts the owner while the clock runs normally', async () => {
+  const search = await saveSearch({ q: 'XYYX' });
+
+  await publishListing({ value: '2332' });
+
+  await expect
+    .poll(listAlerts)
+    .toMatchObject([{ refId: search.id, body: expect.stringContaining('2332') }]);
+});
+
+test('a listing that does not match sends no alert', async () => {
+  await saveSearch({ q: 'XYYX' });
+
+  await publishListing({ value: '2222' });
+
+  expect(await listAlertsAfter(0)).toEqual([]);
+});
+
+test('the owner’s own listing sends no alert', async () => {
+  await saveSearch({ type: 'plate' });
+
+  await marketplace.publishListing(buyer);
+
+  expect(await listAlertsAfter(0)).toEqual([]);
+});
+
+test('a listing published before the search was saved sends no alert', async () => {
+  await publishListing();
+
+  await saveSearch({ type: 'plate' });
+
+  expect(await listAlertsAfter(0)).toEqual([]);
+});
+
+test('a draft alerts only when it is published', async () => {
+  await saveSearch({ type: 'plate' });
+  const draft = await publishListing({ publish: false });
+  expect(await listAlertsAfter(MINUTE_MS)).toHaveLength(0);
+
+  await editListing(draft, { publish: true });
+
+  expect(await listAlertsAfter(0)).toHaveLength(1);
+});
+
+test('a relisted match alerts again', async () => {
+  await saveSearch({ type: 'plate' });
+  const { id } = await publishListing();
+  await marketplace.advanceClock(MINUTE_MS);
+
+  await seller.call('POST /v1/listings/:id/end', { id });
+  await seller.call('POST /v1/listings/:id/relist', { id });
+
+  expect(await listAlertsAfter(0)).toHaveLength(2);
+});
+
+test('a price drop alerts only when it enters the price range', async () => {
+  const listing = await publishListing({ price: '9000' });
+  await saveSearch({ maxPrice: '5000' });
+  await editListing(listing, { price: '5000.01' });
+  expect(await listAlertsAfter(MINUTE_MS)).toHaveLength(0);
+
+  await editListing(listing, { price: '5000' });
+
+  expect(await listAlertsAfter(0)).toHaveLength(1);
+});
+
+test('a price drop within the price range sends no alert', async () => {
+  const listing = await publishListing({ price: '5000' });
+  await saveSearch({ maxPrice: '5000' });
+
+  await editListing(listing, { price: '4000' });
+
+  expect(await listAlertsAfter(0)).toEqual([]);
+});
+
+test('a price that leaves the range and returns alerts only once', async () => {
+  await saveSearch({ maxPrice: '5000' });
+  const listing = await publishListing({ price: '5000' });
+  const firstAlerts = await listAlertsAfter(MINUTE_MS);
+
+  await editListing(listing, { price: '9000' });
+  await editListing(listing, { price: '4000' });
+
+  expect(firstAlerts).toHaveLength(1);
+  expect(await listAlertsAfter(0)).toEqual(firstAlerts);
+});
+
+test('a bid that raises an auction into the price range sends no alert', async () => {
+  await saveSearch({ minPrice: '20000' });
+  const auction = await marketplace.publishAuction(seller);
+
+  await placeBid(await marketplace.createUser(), auction, '20000');
+
+  expect(await listAlertsAfter(0)).toEqual([]);
+});
+
+test('matches published in one burst share one alert, across job runs', async () => {
+  await saveSearch({ type: 'plate' });
+
+  await Promise.all([publishListing(), publishListing()]);
+  await marketplace.runDueJobs();
+  await publishListing();
+
+  expect(await listAlertsAfter(0)).toMatchObject([{ body: '3 numbers match a search you saved.' }]);
+});
+
+test('a later match gets its own alert while the first is unread', async () => {
+  await saveSearch({ q: '246' });
+  await publishListing({ value: '2462' });
+  await marketplace.advanceClock(MINUTE_MS);
+
+  await publishListing({ value: '2463' });
+
+  expect(await listAlertsAfter(0)).toMatchObject([
+    { body: expect.stringContaining('2463') },
+    { body: expect.stringContaining('2462') },
+  ]);
+});
+
+test('a removed search sends no alert', async () => {
+  const { id } = await saveSearch({ type: 'plate' });
+  await buyer.call('DELETE /v1/wishlist/:id', { id });
+
+  await publishListing();
+
+  expect(await listAlertsAfter(0)).toEqual([]);
+});
+
+test('each generated search gets one alert that counts the matches of a plain scan', async () => {
+  const owners = [buyer, await marketplace.createUser(), await marketplace.createUser()];
+  const searches = await fc.sample(searchArbitrary, { numRuns: 300, unbiased: true });
+  const savedSearches = [];
+  for (const [index, search] of searches.entries()) {
+    const sort = index % 10 === 0 ? 'ending_soon' : undefined;
+    const item = await saveSearch({ ...toSearchQuery(search), sort }, owners[index % 3]);
+    savedSearches.push({ ...item, search, sort });
+  }
+
+  const now = marketplace.clock.getNow();
+  const listings = await insertGeneratedListings(marketplace, seller, 600, () => now);
+  await marketplace.runDueJobs();
+
+  const alerts = await marketplace.db.selectFrom('notifications').selectAll().execute();
+  for (const { id, savedQuery, search, sort } of savedSearches) {
+    const matchCount = scanListings(listings, search, sort).length;
+    const counts = alerts.filter(({ refId }) => refId === id).map(({ details }) => details.count);
+    expect(counts, JSON.stringify(savedQuery)).toEqual(matchCount > 0 ? [matchCount] : []);
+  }
+});
