@@ -10,6 +10,7 @@ import { assignBidSequences } from '../db/bid-sequence.ts';
 import { getIds, isAnyOf } from '../db/expressions.ts';
 import type { ListingRow } from '../db/listing-rows.ts';
 import type { Transaction } from '../db/transaction.ts';
+import { splitIntoChunks } from './chunks.ts';
 import { NO_BIDS, updateListing } from './listing-writes.ts';
 import { notifyUsers } from './notify.ts';
 
@@ -102,12 +103,11 @@ export async function replayAuction(tx: Transaction, listing: ListingRow): Promi
     .where(isAnyOf('id', getIds(obsoleteBids)))
     .execute();
   const storedKeys = new Set(storedBids.map(getBidKey));
-  for (const bid of replayedBids.filter((replayed) => !storedKeys.has(getBidKey(replayed)))) {
-    await tx.db
-      .insertInto('bids')
-      .values({ ...bid, listingId: listing.id, round: listing.round })
-      .execute();
-  }
+  const addedBids = replayedBids
+    .filter((bid) => !storedKeys.has(getBidKey(bid)))
+    .map((bid) => ({ ...bid, listingId: listing.id, round: listing.round }));
+  for (const chunk of splitIntoChunks(addedBids))
+    await tx.db.insertInto('bids').values(chunk).execute();
 
   if (!leader) return updateListing(tx, listing, NO_BIDS);
   await updateListing(tx, listing, {

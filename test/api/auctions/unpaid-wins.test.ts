@@ -154,6 +154,17 @@ describe('after one unpaid win', () => {
     expect((await getRefusal(bidOnNewAuction(buyer))).code).toBe('buying_restricted');
   });
 
+  test('an unpaid reservation counts as the second', async () => {
+    const { buyer, seller, listing } = await createBuyerWithUnpaidWin();
+    const { id } = await buyListing(buyer, listing);
+    await buyer.call('POST /v1/orders/:id/payments', { id, body: { method: 'bank_transfer' } });
+    await seller.call('POST /v1/orders/:id/reservation', { id, body: { accept: true } });
+
+    await marketplace.advanceClock(PAYMENT_WINDOW_MS);
+
+    expect((await getRefusal(bidOnNewAuction(buyer))).code).toBe('buying_restricted');
+  });
+
   test('an abandoned checkout does not count', async () => {
     const { buyer, listing } = await createBuyerWithUnpaidWin();
     await buyListing(buyer, listing);
