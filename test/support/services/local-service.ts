@@ -11,7 +11,8 @@ import { onTestFinished } from 'vitest';
 export async function startLocalService(handleRequest) {
   const requests = [];
   const overrides = [];
-  const server = createServer(async (incoming, outgoing) => {
+
+  async function sendReply(incoming, outgoing) {
     const { method, headers } = incoming;
     const { pathname, searchParams } = new URL(incoming.url, 'http://127.0.0.1');
     const content = await buffer(incoming);
@@ -24,7 +25,9 @@ export async function startLocalService(handleRequest) {
     const isRaw = typeof reply.body === 'string' || Buffer.isBuffer(reply.body);
     outgoing.writeHead(reply.status ?? 200, reply.headers);
     return outgoing.end(isRaw ? reply.body : JSON.stringify(reply.body));
-  });
+  }
+
+  const server = createServer((incoming, outgoing) => void sendReply(incoming, outgoing));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   const { port } = server.address();

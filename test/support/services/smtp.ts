@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { callbackify } from 'node:util';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -14,12 +15,11 @@ export async function startSmtpServer() {
       password === 'p@ss word' ? done(null, { user: username }) : done(new Error('Wrong password')),
     onRcptTo: ({ address }, _session, done) =>
       done(address === UNKNOWN_MAILBOX ? new Error(`<${address}>: no such mailbox`) : null),
-    onData: async (stream, { envelope }, done) => {
+    onData: callbackify(async (stream, { envelope }) => {
       const { from, subject, text } = await simpleParser(stream);
       const to = envelope.rcptTo.map(({ address }) => address).join();
       mails.push({ from: from.value[0].address, to, subject, text: text.trim() });
-      done();
-    },
+    }),
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
