@@ -1,28 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import { StartupError } from '@vanity/server/db/connection';
 import { describeConnectionError, getErrorCode } from '@vanity/server/db/connection-errors';
+import { completeDatabaseUrl } from '@vanity/server/db/database-url';
 import pg from 'pg';
 
 const DEV_DATABASE_NAME = 'vanity_dev';
-const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const DATABASE_MISSING = '3D000';
 const DATABASE_EXISTS_CODES = ['42P04', '23505'];
 
-/** Returns `DATABASE_URL`, or the address that `psql` would use. pg reads `PGPASSWORD` itself. */
+/** Returns `DATABASE_URL`, or the address that `psql` would use. pg reads `PGPORT` and `PGPASSWORD`. */
 export function getDatabaseUrl(): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER, PGDATABASE } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
-  const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
-    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
-  );
-  const parameters = new URLSearchParams({
-    host: PGHOST ?? socketDirectory ?? 'localhost',
-    port: PGPORT,
-    user: PGUSER ?? userInfo().username,
-  });
-  return `postgres:///${PGDATABASE ?? DEV_DATABASE_NAME}?${parameters.toString()}`;
+  const { DATABASE_URL, PGDATABASE = DEV_DATABASE_NAME } = process.env;
+  return completeDatabaseUrl(DATABASE_URL || `postgres:///${PGDATABASE}`);
 }
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { StartupError } from '@vanity/server/db/connection';
+import { completeDatabaseUrl } from '@vanity/server/db/database-url';
 import type { ServerSettings } from '@vanity/server/settings';
 import type { Environment } from './environment.ts';
 
@@ -36,7 +37,7 @@ export function createSettings(environment: Environment): ServerSettings {
   // The server speaks plain HTTP, so an https address implies a proxy in front of it.
   const defaultProxyCount = environment.PUBLIC_URL.startsWith('https:') ? 1 : 0;
   return {
-    databaseUrl: environment.DATABASE_URL,
+    databaseUrl: completeDatabaseUrl(environment.DATABASE_URL),
     databasePoolSize: environment.DATABASE_POOL_SIZE,
     tokenSecret: environment.TOKEN_SECRET,
     publicUrl: environment.PUBLIC_URL,

@@ -5,6 +5,7 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@vanity/core/rules/impor
 import { RefusalError, unwrapResult } from '@vanity/core/rules/refusal';
 import { toTimestamp } from '@vanity/core/rules/time';
 import { connectDatabase, StartupError, type Database } from '@vanity/server/db/connection';
+import { completeDatabaseUrl } from '@vanity/server/db/database-url';
 import { migrateDatabase } from '@vanity/server/db/migrate';
 import { importSales } from '@vanity/server/features/imports/import-sales';
 import { TRANSLATORS } from '@vanity/server/translators';
@@ -66,7 +67,7 @@ async function runCommand([name = '', argument, ...extraArguments]: string[]): P
       'DATABASE_URL is not set. Set it to postgres://ROLE:PASSWORD@HOST:5432/DATABASE, in the environment or in .env.',
     );
   }
-  const database = await connectDatabase(databaseUrl, 1);
+  const database = await connectDatabase(completeDatabaseUrl(databaseUrl), 1);
   try {
     await migrateDatabase(database.db);
     await command(database, argument);
