@@ -2,10 +2,20 @@ import { RefusalError } from '@vanity/core/rules/refusal';
 import type { Context } from '../context.ts';
 import { runTransaction, type Transaction } from './transaction.ts';
 
+const MAX_KEY_LENGTH = 255;
+
 export interface Idempotency {
   userId: string;
   key: string;
   requestHash: string;
+}
+
+export function readIdempotencyKey(headers: Record<string, unknown>): string | null {
+  const key = headers['idempotency-key'];
+  if (typeof key !== 'string' || key === '') return null;
+  if (key.length > MAX_KEY_LENGTH)
+    throw new RefusalError('invalid_field', { field: 'Idempotency-Key' });
+  return key;
 }
 
 /** Stores the reply in the transaction that produces it. A repeat returns the stored reply. */

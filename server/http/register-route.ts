@@ -6,7 +6,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { getErrorCode } from '../db/connection-errors.ts';
-import type { Idempotency } from '../db/idempotency.ts';
+import { readIdempotencyKey, type Idempotency } from '../db/idempotency.ts';
 import { consumeRateLimit } from '../db/rate-limits.ts';
 import { authenticateToken, type SessionUser } from '../db/sessions.ts';
 import type { FileReply, Route, RouteRequest, Upload } from '../define.ts';
@@ -18,7 +18,6 @@ declare module 'fastify' {
   }
 }
 
-const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 async function authorizeRequest(
@@ -40,10 +39,8 @@ async function authorizeRequest(
 }
 
 function readIdempotency({ headers, user, method, url, body }: FastifyRequest): Idempotency | null {
-  const key = headers['idempotency-key'];
-  if (!user || typeof key !== 'string' || key === '') return null;
-  if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH)
-    throw new RefusalError('invalid_field', { field: 'Idempotency-Key' });
+  const key = readIdempotencyKey(headers);
+  if (!user || !key) return null;
   return { userId: user.id, key, requestHash: hash('sha256', JSON.stringify([method, url, body])) };
 }
 

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { getNotificationKinds, getRefusal, PASSWORD } from '../support/marketplace.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
 import {
@@ -126,4 +126,33 @@ test('a stored account reply holds only the fields that were sent', async () => 
     .execute();
 
   expect(stored).toEqual([{ reply }]);
+});
+
+describe('a repeated sign-up', () => {
+  function signUp(address, { password = PASSWORD, key = idempotencyKey } = {}) {
+    const body = { email: address, password, displayName: 'Test user' };
+    return marketplace.guest.call('POST /v1/auth/sign-up', { body, idempotencyKey: key });
+  }
+
+  test('signs in to the account that the first request created', async () => {
+    const [first, second] = await Promise.all([signUp('a@example.test'), signUp('a@example.test')]);
+
+    expect(await marketplace.connectUser(second).call('GET /v1/me')).toEqual(first.user);
+  });
+
+  test('is refused with another key', async () => {
+    await signUp('b@example.test');
+
+    expect(await getRefusal(signUp('b@example.test', { key: 'other-key' }))).toMatchObject({
+      code: 'email_taken',
+    });
+  });
+
+  test('is refused with another password', async () => {
+    await signUp('c@example.test');
+
+    const request = signUp('c@example.test', { password: 'other-password' });
+
+    expect(await getRefusal(request)).toMatchObject({ code: 'invalid_credentials' });
+  });
 });
