@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { parsePrice } from '../rules/money.ts';
+import { parseBidAmount } from '../rules/money.ts';
 import {
+  defineNumericString,
   definePage,
-  defineParsedString,
   moneySchema,
   pageQuery,
   timestampSchema,
@@ -27,7 +27,7 @@ const participationSchema = z.object({
 });
 export type Participation = z.output<typeof participationSchema>;
 
-const amountInput = z.object({ amount: defineParsedString<string>(parsePrice) });
+const amountInput = z.object({ amount: defineNumericString<string>(parseBidAmount) });
 
 export const auctionEndpoints = {
   'GET /v1/listings/:id/bids': {

@@ -5,8 +5,8 @@ import { parsePrice } from '../rules/money.ts';
 import { OFFER_STATUSES } from '../rules/transitions.ts';
 import { profileSchema } from './accounts.ts';
 import {
+  defineNumericString,
   definePage,
-  defineParsedString,
   defineRequiredText,
   emptyReply,
   moneySchema,
@@ -95,7 +95,7 @@ export const chatEndpoints = {
     rateLimit: 'message',
     body: z.object({
       text: defineRequiredText(MAX_MESSAGE_LENGTH).optional(),
-      offerAmount: defineParsedString<string>(parsePrice).optional(),
+      offerAmount: defineNumericString<string>(parsePrice).optional(),
     }),
     reply: messageSchema,
   },

@@ -48,6 +48,14 @@ export function defineParsedString<Value>(parse: (text: string) => Value | Refus
   });
 }
 
+/** Also reads a JSON number, as its shortest decimal text, which is exact up to 15 digits. */
+export function defineNumericString<Value>(parse: (text: string) => Value | Refusal) {
+  return z.preprocess(
+    (input: string | number) => (typeof input === 'number' ? String(input) : input),
+    defineParsedString(parse),
+  );
+}
+
 export function defineOptionalText(maximum: number) {
   return defineParsedString<string>((text) =>
     countCharacters(text.trim()) > maximum ? { code: 'text_too_long', maximum } : text.trim(),
@@ -71,6 +79,14 @@ export interface Page<Item> {
 
 export const uuidInput = z.guid().toLowerCase();
 export const textInput = defineParsedString<string>((text) => text);
+export const numericTextInput = defineNumericString<string>((text) => text);
+export const timestampInput = z.union(
+  [
+    z.iso.datetime({ offset: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ],
+  'Expected an ISO 8601 time with Z or an offset such as +04:00',
+);
 export const bankReferenceInput = z
   .string()
   .overwrite((text) => compactTypedText(text).toUpperCase())
@@ -90,8 +106,8 @@ export type PageQuery = z.output<typeof pageQuery>;
 
 export const typedNumberInput = z.object({
   type: z.enum(NUMBER_TYPES),
-  value: textInput,
-  plateCode: textInput.nullish(),
+  value: numericTextInput,
+  plateCode: numericTextInput.nullish(),
   region: z.enum(REGIONS).nullish(),
 });
 

@@ -11,8 +11,10 @@ import {
   emptyReply,
   moneySchema,
   numberSchema,
+  numericTextInput,
   pageQuery,
   textInput,
+  timestampInput,
   timestampSchema,
   typedNumberInput,
   uuidInput,
@@ -72,15 +74,13 @@ export const listingDetailSchema = listingSchema.extend({
 });
 export type ListingDetail = z.output<typeof listingDetailSchema>;
 
-const endsAtInput = z.iso.datetime({ offset: true });
-
 const listingInput = typedNumberInput.extend({
   saleMode: z.enum(SALE_MODES),
-  price: textInput.nullish(),
-  startBid: textInput.nullish(),
-  reserve: textInput.nullish(),
-  minIncrement: textInput.nullish(),
-  endsAt: endsAtInput.nullish(),
+  price: numericTextInput.nullish(),
+  startBid: numericTextInput.nullish(),
+  reserve: numericTextInput.nullish(),
+  minIncrement: numericTextInput.nullish(),
+  endsAt: timestampInput.nullish(),
   description: textInput.nullish(),
   photos: z
     .array(uuidInput)

@@ -6,9 +6,9 @@ import { DISPUTE_REASONS } from '../rules/orders.ts';
 import { messageSchema } from './chat.ts';
 import {
   bankReferenceInput,
+  defineNumericString,
   defineOptionalText,
   definePage,
-  defineParsedString,
   defineRequiredText,
   emptyReply,
   moneySchema,
@@ -93,7 +93,7 @@ function defineDecision(summary: string) {
 }
 
 const bankMovementInput = z.object({
-  amount: defineParsedString<string>(parsePositiveAmount),
+  amount: defineNumericString<string>(parsePositiveAmount),
   reference: bankReferenceInput,
 });
 

@@ -11,6 +11,7 @@ import {
 import { ORDER_STATUSES } from '../rules/transitions.ts';
 import {
   bankReferenceInput,
+  defineNumericString,
   defineOptionalText,
   definePage,
   defineParsedString,
@@ -82,7 +83,7 @@ export const orderEndpoints = {
   'POST /v1/listings/:id/buy': {
     summary: 'Open an order and a checkout hold',
     access: 'active',
-    body: z.object({ price: defineParsedString<string>(parsePrice) }),
+    body: z.object({ price: defineNumericString<string>(parsePrice) }),
     reply: orderSchema,
   },
   'GET /v1/orders': {

@@ -8,6 +8,7 @@ import { REGIONS } from '../rules/regions.ts';
 import { parsePhonePrefix, SEARCH_SORTS } from '../rules/search.ts';
 import {
   booleanParameter,
+  defineNumericString,
   defineOptionalText,
   definePage,
   defineParsedString,
@@ -44,8 +45,8 @@ const searchQueryInput = searchQuerySchema
     plateCode: defineParsedString<string | undefined>((text) => parsePlateCode(text) ?? undefined),
     digitCount: z.coerce.number<number>().int().min(1).max(DIGIT_COUNT_RANGES.mobile.maximum),
     prefix: defineParsedString<string>(parsePhonePrefix),
-    minPrice: defineParsedString<string>(parseAmount),
-    maxPrice: defineParsedString<string>(parseAmount),
+    minPrice: defineNumericString<string>(parseAmount),
+    maxPrice: defineNumericString<string>(parseAmount),
     ownerVerified: booleanParameter,
   })
   .partial();

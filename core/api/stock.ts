@@ -13,6 +13,7 @@ import { REGIONS } from '../rules/regions.ts';
 import { LISTING_STATUSES } from '../rules/transitions.ts';
 import {
   booleanParameter,
+  defineNumericString,
   defineOptionalText,
   definePage,
   defineParsedString,
@@ -20,6 +21,7 @@ import {
   numberSchema,
   pageQuery,
   textInput,
+  timestampInput,
   uuidInput,
   type EndpointTable,
 } from './definition.ts';
@@ -104,9 +106,8 @@ export const stockEndpoints = {
     access: 'active',
     body: z.object({
       action: z.enum(BULK_ACTIONS),
-      percent: defineParsedString<string>(parsePercent).optional().describe('Required to reprice'),
-      endsAt: z.iso
-        .datetime({ offset: true })
+      percent: defineNumericString<string>(parsePercent).optional().describe('Required to reprice'),
+      endsAt: timestampInput
         .optional()
         .describe('The end of the auctions that are published or relisted'),
       listingIds: z.array(uuidInput).max(MAX_IMPORT_ROWS).optional(),

@@ -21,6 +21,7 @@ test.each([
   ['1e5', { code: 'invalid_amount' }],
   ['10100.001', { code: 'invalid_amount' }],
   ['500000001', { code: 'price_out_of_range' }],
+  ['1', { code: 'bid_too_low', minimum: '10100.00' }],
   ['10,050', { code: 'bid_too_low', minimum: '10100.00' }],
 ])('%j is refused with %j', (amount, expected) => {
   expect(validateBidForm({ amount }, CONSTRAINTS).refusals).toMatchObject({ amount: expected });

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { checkBidAmount, type BidRequest } from '../rules/bidding.ts';
-import { parsePrice, type Money } from '../rules/money.ts';
+import { parseBidAmount, type Money } from '../rules/money.ts';
 import { isRefusal } from '../rules/refusal.ts';
 import { defineTextField, validateForm, type FormResult } from './fields.ts';
 
@@ -16,7 +16,7 @@ export function validateBidForm(
 ): FormResult<{ amount: Money }> {
   const schema = Joi.object<{ amount: Money }>({
     amount: defineTextField((text) => {
-      const amount = parsePrice(text);
+      const amount = parseBidAmount(text);
       if (isRefusal(amount)) return amount;
       return checkBidAmount({ amount, kind }, minimum, ownMaximum) ?? amount;
     }).required(),

@@ -14,6 +14,11 @@ const AMOUNT_PATTERN = new RegExp(
   `^${CURRENCY_LABEL}?(\\d{1,12}|[1-9]\\d{0,2}(?:,\\d{3}){1,3})(\\.\\d{1,2})?${CURRENCY_LABEL}?$`,
   'i',
 );
+const PRICE_OUT_OF_RANGE: Refusal = {
+  code: 'price_out_of_range',
+  minimum: MIN_PRICE,
+  maximum: MAX_PRICE,
+};
 
 export function toMoney(amount: Big.BigSource): Money {
   return Big(amount).toFixed(2, Big.roundHalfUp);
@@ -35,10 +40,13 @@ export function parsePositiveAmount(text: string): Money | Refusal {
 export function parsePrice(text: string): Money | Refusal {
   const amount = parseAmount(text);
   if (isRefusal(amount)) return amount;
-  if (Big(amount).lt(MIN_PRICE) || Big(amount).gt(MAX_PRICE)) {
-    return { code: 'price_out_of_range', minimum: MIN_PRICE, maximum: MAX_PRICE };
-  }
-  return amount;
+  return Big(amount).lt(MIN_PRICE) || Big(amount).gt(MAX_PRICE) ? PRICE_OUT_OF_RANGE : amount;
+}
+
+/** Has no lower bound, so that a low bid is refused with its auction's minimum. */
+export function parseBidAmount(text: string): Money | Refusal {
+  const amount = parseAmount(text);
+  return !isRefusal(amount) && Big(amount).gt(MAX_PRICE) ? PRICE_OUT_OF_RANGE : amount;
 }
 
 export function addMoney(...amounts: Money[]): Money {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
-import { RefusalError } from '@vanity/core/rules/refusal';
 import { MINUTE_MS } from '@vanity/core/rules/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { z } from 'zod';
@@ -10,9 +9,10 @@ import type { Route } from '../define.ts';
 import { registerApiDocs } from './api-docs.ts';
 import { registerAppLinks } from './app-links.ts';
 import { registerTextCompression } from './compression.ts';
-import { convertErrorToRefusal, convertIssueToRefusal, sendRefusal } from './refusals.ts';
+import { convertErrorToRefusal, sendRefusal } from './refusals.ts';
 import { registerRoute } from './register-route.ts';
 import { registerSecurityHeaders } from './security-headers.ts';
+import { registerRequestValidation } from './validation.ts';
 import { registerWebApp } from './web-app.ts';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -55,13 +55,7 @@ export async function createHttpServer(
   registerTextCompression(http);
   registerConnectionDraining(http);
 
-  http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const result = schema.safeParse(input ?? {}, { reportInput: true });
-    if (result.success) return { value: result.data };
-    if (httpPart === 'params') return { error: new RefusalError('not_found') };
-    const refusal = convertIssueToRefusal(result.error.issues[0]);
-    return { error: new RefusalError(refusal.code, refusal) };
-  });
+  registerRequestValidation(http);
   // Parsing drops every field that the endpoint's reply does not declare.
   http.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>

@@ -1,12 +1,6 @@
 import { inputRefusalTexts } from '@vanity/core/locales/refusals';
-import {
-  isRefusal,
-  RefusalError,
-  type Refusal,
-  type RefusalCode,
-} from '@vanity/core/rules/refusal';
+import { RefusalError, type Refusal, type RefusalCode } from '@vanity/core/rules/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
 import { getRequestTranslator } from './language.ts';
 
 const STATUS_BY_CODE: Partial<Record<RefusalCode, number>> = {
@@ -50,11 +44,4 @@ export function convertErrorToRefusal(error: unknown): Refusal | null {
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
   if (status === 413) return { code: 'request_too_large' };
   return status >= 400 && status < 500 ? { code: 'invalid_request' } : null;
-}
-
-export function convertIssueToRefusal(issue: z.core.$ZodIssue | undefined): Refusal {
-  const field = issue?.path.findLast((segment) => typeof segment === 'string');
-  if (!issue || field === undefined) return { code: 'invalid_request' };
-  if (issue.code === 'custom' && isRefusal(issue.params)) return { ...issue.params, field };
-  return { code: issue.input === undefined ? 'missing_field' : 'invalid_field', field };
 }
