@@ -143,6 +143,9 @@ export function checkCanPayByCard(total: Money, cardLimit: Money | null): Refusa
   return Big(total).gt(cardLimit) ? { code: 'above_card_limit', limit: cardLimit } : null;
 }
 
+/** A retry after a decline gets a full hold this many times. Later ones resume the previous hold. */
+export const MAX_HOLD_RESTARTS = 3;
+
 interface CheckoutHoldHistory {
   /** The buyer's unexpired checkout holds on other listings. */
   activeHoldCount: number;

@@ -42,6 +42,7 @@ CREATE TABLE orders (
   bank_transfer_status bank_transfer_status,
   reported_reference text,
   reported_at timestamptz,
+  has_rejected_report boolean NOT NULL DEFAULT false,
   buyer_confirmed boolean NOT NULL DEFAULT false,
   seller_confirmed boolean NOT NULL DEFAULT false,
   is_disputed boolean NOT NULL DEFAULT false,
@@ -82,7 +83,7 @@ CREATE TABLE card_sessions (
   close_due_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX card_sessions_one_open ON card_sessions (order_id) WHERE status = 'open';
-CREATE INDEX card_sessions_order ON card_sessions (order_id) WHERE status <> 'closed';
+CREATE INDEX card_sessions_order ON card_sessions (order_id);
 CREATE INDEX card_sessions_close_due ON card_sessions (close_due_at) WHERE status <> 'closed';
 
 CREATE TABLE payments (

@@ -1,7 +1,15 @@
+import { addDuration, MINUTE_MS } from '@vanity/core/rules/time';
 import type { Context } from '../context.ts';
 import { runTransaction } from '../db/transaction.ts';
 import { requireGateway } from './outside-services.ts';
 import { settleCardPayment } from './settle-payment.ts';
+
+const RETRY_DELAY_MS = MINUTE_MS;
+
+/** The columns of a session that is being closed. If that fails, the closing job retries it. */
+export function getClosingColumns({ getNow }: Context) {
+  return { status: 'closing', closeDueAt: addDuration(getNow(), RETRY_DELAY_MS) } as const;
+}
 
 /**
  * Closes a card session at the gateway and settles it if it was paid, which recovers a payment
@@ -14,7 +22,7 @@ export async function closeCardSession(context: Context, cardSessionId: string):
     .where('status', '<>', 'closed');
   // Once the status leaves `open`, a session that has no gateway id never receives one.
   const session = await update
-    .set({ status: 'closing' })
+    .set(getClosingColumns(context))
     .returning('gatewaySessionId')
     .executeTakeFirst();
   const payment = session?.gatewaySessionId

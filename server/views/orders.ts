@@ -28,8 +28,11 @@ export function selectOrders({ db }: Context) {
         .select('stars')
         .whereRef('orderId', '=', 'orders.id')
         .as('ratingStars'),
+      // Receipts that were refunded no longer count towards the total.
       sql<Money>`(SELECT coalesce(sum(amount), 0.00) FROM payments
-        WHERE order_id = orders.id AND method = 'bank_transfer')`.as('receivedAmount'),
+          WHERE order_id = orders.id AND method = 'bank_transfer')
+        - (SELECT coalesce(sum(amount), 0.00) FROM refunds
+          WHERE order_id = orders.id AND card_payment_id IS NULL)`.as('receivedAmount'),
       sql<Order['refunds']>`(SELECT coalesce(json_agg(json_build_object(
           'id', id, 'amount', amount::text, 'isConfirmed', confirmed_at IS NOT NULL
         ) ORDER BY sequence), '[]') FROM refunds WHERE order_id = orders.id)`.as('refunds'),

@@ -5,11 +5,28 @@ import type { Transaction } from '../../db/transaction.ts';
 import type { Chargeback } from '../../ports.ts';
 import { openDispute } from '../../steps/disputes.ts';
 import { getOrderBalance, postToLedger } from '../../steps/ledger.ts';
-import { lockOrder } from '../../steps/locks.ts';
+import { lockOrder, type OrderRow } from '../../steps/locks.ts';
+import { offsetRefund } from './offset-refund.ts';
+
+/** The gateway fails a card refund of charged-back money, but nothing would stop a bank refund. */
+async function offsetBankRefund(
+  tx: Transaction,
+  order: OrderRow,
+  paymentId: string,
+): Promise<void> {
+  const refund = await tx.db
+    .selectFrom('refunds')
+    .selectAll()
+    .where('cardPaymentId', '=', paymentId)
+    .where('method', '=', 'bank_transfer')
+    .where('confirmedAt', 'is', null)
+    .executeTakeFirst();
+  if (refund) await offsetRefund(tx, order, refund);
+}
 
 /**
  * Debits the seller's share of the order, then the fee. A chargeback of a payment that no order
- * kept is a loss, which the refund job offsets if that payment's refund has not been sent.
+ * kept is a loss, which is offset if that payment's refund has not been sent.
  */
 export async function recordChargeback(tx: Transaction, chargeback: Chargeback): Promise<void> {
   const payment = await tx.db
@@ -63,4 +80,5 @@ export async function recordChargeback(tx: Transaction, chargeback: Chargeback):
     inserted.reference,
   );
   if (isOrderPayment) await openDispute(tx, locked, 'chargeback');
+  else await offsetBankRefund(tx, order, payment.id);
 }

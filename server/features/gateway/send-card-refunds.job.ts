@@ -1,51 +1,33 @@
-import { addMoney, getSmallerAmount, isPositive, subtractMoney } from '@vanity/core/rules/money';
-import { addDuration, MINUTE_MS, SECOND_MS } from '@vanity/core/rules/time';
+import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@vanity/core/rules/time';
 import type { Context } from '../../context.ts';
 import { runTransaction, type Transaction } from '../../db/transaction.ts';
 import { defineJob } from '../../define.ts';
 import { processEachRow } from '../../steps/batches.ts';
-import { postToLedger } from '../../steps/ledger.ts';
 import type { OrderRow } from '../../steps/locks.ts';
 import { requireGateway } from '../../steps/outside-services.ts';
 import { confirmRefund, lockPendingRefund, type RefundRow } from '../../steps/refunds.ts';
+import { offsetRefund } from './offset-refund.ts';
 
 const BATCH_SIZE = 20;
 const RETRY_DELAY_MS = 5 * MINUTE_MS;
-/** After this many definite failures, such as a closed card, a moderator refunds by bank transfer. */
-const MAX_FAILURE_COUNT = 5;
+/**
+ * The delay after each definite failure, such as a closed card. After one more, a moderator refunds
+ * by bank transfer. A chargeback also fails a refund, so the delays outlast the three days for which
+ * a gateway redelivers its event.
+ */
+const FAILURE_DELAYS_MS = [RETRY_DELAY_MS, HOUR_MS, DAY_MS, 2 * DAY_MS];
 
 async function recordFailure(tx: Transaction, order: OrderRow, refund: RefundRow): Promise<void> {
-  // A gateway refuses to refund money that the buyer has already taken back by chargeback.
-  const chargebacks = await tx.db
-    .selectFrom('chargebacks')
-    .select('lossAmount')
-    .where('paymentId', '=', refund.cardPaymentId)
-    .execute();
-  const offset = getSmallerAmount(
-    refund.amount,
-    addMoney(...chargebacks.map(({ lossAmount }) => lossAmount)),
-  );
-  await tx.db
-    .updateTable('chargebacks')
-    .set({ lossAmount: '0' })
-    .where('paymentId', '=', refund.cardPaymentId)
-    .execute();
-  await postToLedger(tx, 'refund_offset', order, [
-    { debit: 'refunds_due', credit: 'losses', amount: offset },
-  ]);
-
-  const amount = subtractMoney(refund.amount, offset);
-  const failureCount = refund.failureCount + 1;
-  const method = failureCount >= MAX_FAILURE_COUNT ? 'bank_transfer' : 'card';
+  const delayMs = FAILURE_DELAYS_MS[refund.failureCount];
   await tx.db
     .updateTable('refunds')
+    .set({ failureCount: refund.failureCount + 1, reference: null })
     .set(
-      isPositive(amount)
-        ? { amount, failureCount, method, reference: null }
-        : { confirmedAt: tx.getNow(), reference: null },
+      delayMs ? { attemptDueAt: addDuration(tx.getNow(), delayMs) } : { method: 'bank_transfer' },
     )
     .where('id', '=', refund.id)
     .execute();
+  await offsetRefund(tx, order, refund);
 }
 
 async function advanceRefund(context: Context, refund: RefundRow): Promise<void> {

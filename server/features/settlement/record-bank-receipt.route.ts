@@ -1,7 +1,8 @@
+import { hasBankInstructions } from '@vanity/core/rules/orders';
 import { defineTransactionRoute } from '../../define.ts';
 import { lockOrderForDecision } from '../../steps/moderation-log.ts';
 import { settleBankReceipt } from '../../steps/settle-payment.ts';
-import { requestRemainingPayment } from './request-remaining-payment.ts';
+import { getResumedDeadline, requestRemainingPayment } from './request-remaining-payment.ts';
 
 export default defineTransactionRoute(
   'POST /v1/moderation/orders/:id/bank-receipts',
@@ -12,7 +13,9 @@ export default defineTransactionRoute(
       reason: body.reference,
     });
     await settleBankReceipt(tx, locked, body);
-    if (locked.order.status === 'pending_payment') await requestRemainingPayment(tx, locked);
+    // A buyer is asked for more money only while the number is held for them.
+    if (locked.order.status === 'pending_payment' && hasBankInstructions(locked.order))
+      await requestRemainingPayment(tx, locked, getResumedDeadline(tx, locked.order));
     return {};
   },
 );

@@ -1,7 +1,8 @@
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { defineTransactionRoute } from '../../define.ts';
 import { lockOrderForDecision } from '../../steps/moderation-log.ts';
-import { requestRemainingPayment } from './request-remaining-payment.ts';
+import { updateOrder } from '../../steps/order-writes.ts';
+import { getResumedDeadline, requestRemainingPayment } from './request-remaining-payment.ts';
 
 export default defineTransactionRoute(
   'POST /v1/moderation/orders/:id/reject-bank-transfer',
@@ -11,10 +12,15 @@ export default defineTransactionRoute(
       action: 'reject_bank_transfer',
       reason: body.reason,
     });
-    const { status, bankTransferStatus } = locked.order;
-    if (status !== 'pending_payment' || bankTransferStatus !== 'reported')
+    const { order } = locked;
+    if (order.status !== 'pending_payment' || order.bankTransferStatus !== 'reported')
       throw new RefusalError('already_done');
-    await requestRemainingPayment(tx, locked);
+    // Only the first rejected report postpones the deadline, or false ones could hold a number forever.
+    const paymentDueAt = order.hasRejectedReport
+      ? order.paymentDueAt
+      : getResumedDeadline(tx, order);
+    await updateOrder(tx, order, { hasRejectedReport: true });
+    await requestRemainingPayment(tx, locked, paymentDueAt);
     return {};
   },
 );

@@ -1,27 +1,28 @@
-import { addDuration, getDurationMs } from '@vanity/core/rules/time';
+import { addDuration, getDurationMs, type Timestamp } from '@vanity/core/rules/time';
 import type { Transaction } from '../../db/transaction.ts';
-import type { LockedOrder } from '../../steps/locks.ts';
+import type { LockedOrder, OrderRow } from '../../steps/locks.ts';
 import { notifyUsers } from '../../steps/notify.ts';
 import { updateOrder } from '../../steps/order-writes.ts';
 import { getAmountDue } from '../../steps/settle-payment.ts';
 
-/** Resumes a paused deadline with the time that it had left, and tells the buyer what is still due. */
+/** Returns the order's deadline, postponed by the time that its report has been under review. */
+export function getResumedDeadline(tx: Transaction, order: OrderRow): Timestamp {
+  const pauseDurationMs = order.reportedAt ? getDurationMs(order.reportedAt, tx.getNow()) : 0;
+  return addDuration(order.paymentDueAt, pauseDurationMs);
+}
+
+/** Ends the review of a reported transfer, and tells the buyer what is due by `paymentDueAt`. */
 export async function requestRemainingPayment(
   tx: Transaction,
   { order, listing }: LockedOrder,
+  paymentDueAt: Timestamp,
 ): Promise<void> {
-  if (order.reportedAt !== null) {
-    const paymentDueAt = addDuration(
-      tx.getNow(),
-      getDurationMs(order.reportedAt, order.paymentDueAt),
-    );
-    await updateOrder(tx, order, {
-      bankTransferStatus: 'awaiting_funds',
-      reportedAt: null,
-      reportedReference: null,
-      paymentDueAt,
-    });
-  }
+  await updateOrder(tx, order, {
+    bankTransferStatus: 'awaiting_funds',
+    reportedAt: null,
+    reportedReference: null,
+    paymentDueAt,
+  });
   const amount = await getAmountDue(tx, order);
   await notifyUsers(tx, [
     {
