@@ -20,18 +20,18 @@ test.each(['', '0331234567890123456', 'AE07033123456789012345'])('refuses %j', (
   expect(parseIban(text)).toEqual({ code: 'invalid_iban' });
 });
 
-test('accepts every UAE IBAN with correct check digits', () => {
-  fc.assert(
+test('accepts every UAE IBAN with correct check digits', async () => {
+  await fc.assert(
     fc.property(ibanArbitrary, (iban) => {
       expect(parseIban(iban)).toBe(iban);
     }),
   );
 });
 
-test('refuses every IBAN with one wrong digit', () => {
+test('refuses every IBAN with one wrong digit', async () => {
   const indexArbitrary = fc.integer({ min: 2, max: 22 });
   const offsetArbitrary = fc.integer({ min: 1, max: 9 });
-  fc.assert(
+  await fc.assert(
     fc.property(ibanArbitrary, indexArbitrary, offsetArbitrary, (iban, index, offset) => {
       const wrongDigit = (Number(iban[index]) + offset) % 10;
       const text = `${iban.slice(0, index)}${wrongDigit}${iban.slice(index + 1)}`;

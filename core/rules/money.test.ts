@@ -55,9 +55,9 @@ describe('parseAmount', () => {
 
   test.each(['en-AE', 'ar-AE-u-nu-latn', 'ar-AE-u-nu-arab', 'fa'])(
     'reads every amount as the %s currency format prints it',
-    (locale) => {
+    async (locale) => {
       const formatter = new Intl.NumberFormat(locale, { style: 'currency', currency: 'AED' });
-      fc.assert(
+      await fc.assert(
         fc.property(filsArbitrary.map(formatFils), (amount) => {
           expect(parseAmount(formatter.format(amount))).toBe(amount);
         }),
@@ -89,8 +89,8 @@ describe('the fee', () => {
     expect(calculateFee(amount)).toBe(expected);
   });
 
-  test('is 2% rounded half up, on top of any amount', () => {
-    fc.assert(
+  test('is 2% rounded half up, on top of any amount', async () => {
+    await fc.assert(
       fc.property(filsArbitrary, (fils) => {
         expect(calculateTotal(formatFils(fils))).toBe(formatFils(fils + (2n * fils + 50n) / 100n));
       }),
@@ -103,8 +103,8 @@ test.each([
   ['subtractMoney', subtractMoney, (first, second) => first - second],
   ['getSmallerAmount', getSmallerAmount, (first, second) => (first < second ? first : second)],
   ['getLargerAmount', getLargerAmount, (first, second) => (first > second ? first : second)],
-])('%s agrees with integer arithmetic', (_name, calculateAmount, calculateFils) => {
-  fc.assert(
+])('%s agrees with integer arithmetic', async (_name, calculateAmount, calculateFils) => {
+  await fc.assert(
     fc.property(filsArbitrary, filsArbitrary, (first, second) => {
       const expected = formatFils(calculateFils(first, second));
       expect(calculateAmount(formatFils(first), formatFils(second))).toBe(expected);

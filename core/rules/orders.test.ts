@@ -42,8 +42,8 @@ describe('checkOrderAction', () => {
     ['refund', ['seller'], ['awaiting_transfer']],
     ['rate', ['buyer'], ['completed']],
     ['chat', ['buyer', 'seller'], ['awaiting_transfer', 'completed']],
-  ])('allows %s only for roles %j and statuses %j', (action, roles, statuses) => {
-    fc.assert(
+  ])('allows %s only for roles %j and statuses %j', async (action, roles, statuses) => {
+    await fc.assert(
       fc.property(orderArbitrary, fc.constantFrom('buyer', 'seller'), (order, role) => {
         fc.pre(!roles.includes(role) || !statuses.includes(order.status));
         expect(checkOrderAction(action, order, role, NOW)).not.toBeNull();
@@ -78,8 +78,8 @@ describe('checkOrderAction', () => {
   });
 });
 
-test('a reported bank transfer is never overdue', () => {
-  fc.assert(
+test('a reported bank transfer is never overdue', async () => {
+  await fc.assert(
     fc.property(orderArbitrary, (order) => {
       expect(isPaymentOverdue({ ...order, bankTransferStatus: 'reported' }, NOW)).toBe(false);
     }),
@@ -105,8 +105,8 @@ describe('decideCheckoutHold', () => {
     expect(decideCheckoutHold({ activeHoldCount, previousEndsAt }, NOW)).toEqual(expected);
   });
 
-  test('keeps one buyer’s holds on a listing 30 minutes apart, however they retry', () => {
-    fc.assert(
+  test('keeps one buyer’s holds on a listing 30 minutes apart, however they retry', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.nat(20 * MINUTE_MS), { minLength: 10 }), (retryDelaysMs) => {
         let [now, previousEndsAt] = [NOW, getTime(15)];
         for (const delayMs of retryDelaysMs) {

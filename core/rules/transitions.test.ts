@@ -37,8 +37,8 @@ test.each([
     histories: generateHistories(OFFER_TRANSITIONS, 'open'),
     pattern: /^open( accepted| declined| expired)?$/,
   },
-])('$rule', ({ histories, pattern }) => {
-  fc.assert(
+])('$rule', async ({ histories, pattern }) => {
+  await fc.assert(
     fc.property(histories, (history) => {
       expect(history).toMatch(pattern);
     }),
