@@ -30,6 +30,7 @@ export const MARKET_INVARIANTS = {
     SELECT id FROM orders WHERE status = 'completed' AND NOT (buyer_confirmed AND seller_confirmed)
     EXCEPT SELECT target_id FROM moderation_log WHERE action = 'complete_order'`,
 
+  // After an offer to a runner-up, the listing shows that runner-up's bid until the round is voided.
   bid_totals_match_rows: `
     SELECT id, bid_count, high_bid, row_count, highest_amount
     FROM listings LEFT JOIN (
@@ -37,8 +38,17 @@ export const MARKET_INVARIANTS = {
         (array_agg(bidder_id ORDER BY sequence DESC))[1] AS last_bidder_id
       FROM bids WHERE voided_at IS NULL GROUP BY listing_id, round
     ) AS totals USING (id, round)
-    WHERE (bid_count, high_bid, high_bidder_id)
-      IS DISTINCT FROM (coalesce(row_count, 0), highest_amount, last_bidder_id)`,
+    LEFT JOIN (
+      SELECT DISTINCT ON (listing_id, listing_round)
+        listing_id AS id, listing_round AS round, amount, buyer_id
+      FROM orders WHERE source = 'runner_up'
+        AND (listing_id, listing_round) IN (SELECT listing_id, round FROM bids WHERE voided_at IS NULL)
+      ORDER BY listing_id, listing_round, sequence DESC
+    ) AS runner_up USING (id, round)
+    WHERE (bid_count, high_bid, high_bidder_id) IS DISTINCT FROM (
+      coalesce(row_count, 0),
+      coalesce(runner_up.amount, highest_amount),
+      coalesce(runner_up.buyer_id, last_bidder_id))`,
 
   rating_totals_match_rows: `
     SELECT id, rating_count, rating_avg, row_count, average
