@@ -19,7 +19,7 @@ CREATE TABLE dev.card_sessions (
   amount numeric(14, 2) NOT NULL,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'closed', 'paid')),
   payment_ref text UNIQUE,
-  -- The sum of refunds and chargebacks.
+  -- The sum of refunds and chargebacks, less the reversals.
   returned_amount numeric(14, 2) NOT NULL DEFAULT 0 CHECK (returned_amount <= amount)
 );
 
@@ -29,6 +29,14 @@ CREATE TABLE dev.card_refunds (
   payment_ref text NOT NULL,
   amount numeric(14, 2) NOT NULL,
   status text NOT NULL CHECK (status IN ('succeeded', 'failed'))
+);
+
+CREATE TABLE dev.card_chargebacks (
+  id text PRIMARY KEY DEFAULT 'chargeback_' || gen_random_uuid(),
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  payment_ref text NOT NULL,
+  amount numeric(14, 2) NOT NULL,
+  reversed_amount numeric(14, 2) NOT NULL DEFAULT 0
 );
 
 CREATE TABLE dev.gateway_events (

@@ -33,11 +33,18 @@ export interface Chargeback {
   amount: Money;
 }
 
+export interface ChargebackReversal {
+  chargebackRef: string;
+  /** The total that the gateway has returned so far, which may be less than the chargeback. */
+  reversedAmount: Money;
+}
+
 /** Events may arrive late, more than once, out of order or never. */
 export type GatewayEvent =
   | { name: 'payment.succeeded'; data: CardPayment }
   | { name: 'payment.declined'; data: { orderId: string; sessionId: string } }
-  | { name: 'payment.charged_back'; data: Chargeback };
+  | { name: 'payment.charged_back'; data: Chargeback }
+  | { name: 'chargeback.reversed'; data: ChargebackReversal };
 
 export interface CardSessionRequest {
   /** Requests with the same key have the same fields and must return the same session. */

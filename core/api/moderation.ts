@@ -40,6 +40,8 @@ const reportSchema = z.object({
 const moderatedOrderSchema = orderSchema.extend({
   reportedReference: z.string().nullable(),
   receivedAmount: moneySchema,
+  /** The chargebacks of the order's card payment, less their reversals. */
+  chargedBackAmount: moneySchema,
   disputes: z.array(z.object({ reason: z.enum(DISPUTE_REASONS), note: z.string() })),
 });
 export type ModeratedOrder = z.output<typeof moderatedOrderSchema>;

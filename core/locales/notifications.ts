@@ -121,6 +121,11 @@ export const notificationTexts = {
     en: 'We returned {{amount, money}} for {{number}}.',
     ar: 'أعدنا إليك {{amount, money}} عن {{number}}.',
   },
+  chargeback_reversed: { en: 'Chargeback reversed', ar: 'أُلغي استرداد البنك للدفعة' },
+  chargeback_reversed_body: {
+    en: 'The buyer’s bank returned {{amount, money}} to your balance.',
+    ar: 'أعاد بنك المشتري {{amount, money}} إلى رصيدك.',
+  },
   payout_sent: { en: 'Payout sent', ar: 'تم تحويل مستحقاتك' },
   payout_sent_body: {
     en: 'We sent {{amount, money}} to your bank account.',

@@ -38,6 +38,7 @@ export const NOTIFICATION_KINDS = {
   dispute_opened: { subject: 'order', pushGroup: 'orders' },
   order_refunded: { subject: 'order', pushGroup: 'orders' },
   refund_sent: { subject: 'order', pushGroup: 'orders' },
+  chargeback_reversed: { subject: 'order', pushGroup: 'orders' },
   payout_sent: { subject: 'earnings', pushGroup: 'orders' },
   expired: { subject: 'expired_listings', pushGroup: 'listings' },
   listing_hidden: { subject: 'listing', pushGroup: 'listings' },

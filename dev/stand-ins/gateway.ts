@@ -2,6 +2,7 @@ import { CURRENCY, type Money } from '@vanity/core/rules/money';
 import type {
   CardPayment,
   CardSessionRequest,
+  ChargebackReversal,
   GatewayEvent,
   GatewayRefund,
   PaymentGateway,
@@ -26,6 +27,8 @@ export interface DevGateway extends PaymentGateway {
   submitCard(sessionId: string, outcome: 'succeeded' | 'declined'): Promise<string | null>;
   /** Returns null if less than `amount` of the payment remains. */
   createChargeback(paymentRef: string, amount: Money): Promise<string | null>;
+  /** Returns null if less than `amount` of the chargeback remains. */
+  reverseChargeback(chargebackRef: string, amount: Money): Promise<string | null>;
 }
 
 function toPayment(session: DevCardSession | undefined): CardPayment | null {
@@ -142,14 +145,29 @@ export function createDevGateway(pool: Pool, getPublicUrl: () => string): DevGat
 
     async createChargeback(paymentRef, amount) {
       const chargeback = await queryRow<{ chargebackRef: string }>(
-        `UPDATE dev.card_sessions SET returned_amount = returned_amount + $2
-         WHERE payment_ref = $1 AND returned_amount + $2 <= amount
-         RETURNING 'chargeback_' || gen_random_uuid() AS "chargebackRef"`,
+        `WITH charged_back AS (
+           UPDATE dev.card_sessions SET returned_amount = returned_amount + $2
+           WHERE payment_ref = $1 AND returned_amount + $2 <= amount RETURNING payment_ref)
+         INSERT INTO dev.card_chargebacks (payment_ref, amount)
+         SELECT payment_ref, $2 FROM charged_back RETURNING id AS "chargebackRef"`,
         [paymentRef, amount],
       );
       return chargeback
         ? recordEvent({ name: 'payment.charged_back', data: { ...chargeback, paymentRef, amount } })
         : null;
+    },
+
+    async reverseChargeback(chargebackRef, amount) {
+      const reversal = await queryRow<ChargebackReversal>(
+        `WITH reversed AS (
+           UPDATE dev.card_chargebacks SET reversed_amount = reversed_amount + $2
+           WHERE id = $1 AND reversed_amount + $2 <= amount RETURNING *)
+         UPDATE dev.card_sessions SET returned_amount = returned_amount - $2
+         FROM reversed WHERE card_sessions.payment_ref = reversed.payment_ref
+         RETURNING reversed.id AS "chargebackRef", reversed_amount AS "reversedAmount"`,
+        [chargebackRef, amount],
+      );
+      return reversal ? recordEvent({ name: 'chargeback.reversed', data: reversal }) : null;
     },
   };
 }

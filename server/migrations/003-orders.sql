@@ -19,7 +19,7 @@ CREATE TYPE ledger_account AS ENUM (
 );
 CREATE TYPE ledger_event AS ENUM (
   'payment_received', 'order_paid', 'order_completed', 'order_refunded', 'refund_opened',
-  'refund_confirmed', 'refund_offset', 'payout', 'chargeback'
+  'refund_confirmed', 'refund_offset', 'payout', 'chargeback', 'chargeback_reversed'
 );
 
 CREATE TABLE orders (
@@ -92,6 +92,8 @@ CREATE TABLE payments (
   method payment_method NOT NULL,
   reference text NOT NULL,
   amount numeric(14, 2) NOT NULL CHECK (amount > 0),
+  -- The part of its chargebacks that neither an order nor a pending refund has covered.
+  loss_amount numeric(14, 2) NOT NULL DEFAULT 0 CHECK (loss_amount >= 0),
   created_at timestamptz NOT NULL,
   UNIQUE (method, reference)
 );
@@ -101,8 +103,7 @@ CREATE TABLE chargebacks (
   reference text PRIMARY KEY,
   payment_id uuid NOT NULL REFERENCES payments,
   amount numeric(14, 2) NOT NULL CHECK (amount > 0),
-  -- The part that was booked as a loss and has not been offset against a pending refund.
-  loss_amount numeric(14, 2) NOT NULL CHECK (loss_amount >= 0),
+  reversed_amount numeric(14, 2) NOT NULL DEFAULT 0 CHECK (reversed_amount BETWEEN 0 AND amount),
   created_at timestamptz NOT NULL
 );
 CREATE INDEX chargebacks_payment ON chargebacks (payment_id);
@@ -111,7 +112,7 @@ CREATE TABLE refunds (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   order_id uuid NOT NULL REFERENCES orders,
-  card_payment_id uuid UNIQUE REFERENCES payments,
+  card_payment_id uuid REFERENCES payments,
   method payment_method NOT NULL,
   amount numeric(14, 2) NOT NULL CHECK (amount > 0),
   reference text,

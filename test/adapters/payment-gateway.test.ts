@@ -19,6 +19,8 @@ async function startStandIn() {
     submitCard: (sessionId, outcome) => gateway.submitCard(sessionId, outcome).then(toWebhook),
     createChargeback: (paymentRef, amount) =>
       gateway.createChargeback(paymentRef, amount).then(toWebhook),
+    reverseChargeback: (chargebackRef, amount) =>
+      gateway.reverseChargeback(chargebackRef, amount).then(toWebhook),
   };
 }
 
@@ -76,6 +78,22 @@ describe.each([
       data: { chargebackRef: expect.any(String), paymentRef, amount: '500.10' },
     });
   });
+
+  test.each(['500.10', '200.05'])(
+    'reversing %s of a chargeback of 500.10 produces an event with that amount',
+    async (reversedAmount) => {
+      const { gateway, createChargeback, reverseChargeback, payment } = await paySession();
+      const chargebackWebhook = await createChargeback(payment.paymentRef, '500.10');
+      const { chargebackRef } = (await parseWebhook(gateway, chargebackWebhook)).data;
+
+      const webhook = await reverseChargeback(chargebackRef, reversedAmount);
+
+      expect(await parseWebhook(gateway, webhook)).toEqual({
+        name: 'chargeback.reversed',
+        data: { chargebackRef, reversedAmount },
+      });
+    },
+  );
 
   test('an altered webhook has an invalid signature', async () => {
     const { gateway, submitCard, sessionId } = await openSession();

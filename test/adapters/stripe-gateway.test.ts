@@ -125,6 +125,27 @@ describe('webhooks', () => {
     expect(await parseWebhook(gateway, stripe.createChargeback(id, '10.00'))).toBe('ignored');
   });
 
+  test('a won dispute of a foreign payment is ignored', async () => {
+    storeForeignSession();
+    stripe.createChargeback('pi_foreign', '10.00');
+    const [{ id }] = stripe.findObjects('dispute', 'pi_foreign');
+
+    expect(await parseWebhook(gateway, stripe.reverseChargeback(id, '10.00'))).toBe('ignored');
+  });
+
+  test('a partial reinstatement in another currency is an error', async () => {
+    const { paymentRef } = await createCardPayment(stripe);
+    stripe.createChargeback(paymentRef, '10.00');
+    const [dispute] = stripe.findObjects('dispute', paymentRef);
+    const webhook = signStripeEvent('charge.dispute.funds_reinstated', {
+      ...dispute,
+      status: 'lost',
+      balance_transactions: [{ amount: 100, currency: 'usd' }],
+    });
+
+    await expect(parseWebhook(gateway, webhook)).rejects.toThrow('has currency usd, expected AED');
+  });
+
   test('a completed session that is unpaid is ignored', async () => {
     const { sessionId } = await gateway.createSession(createSessionRequest());
     const webhook = signStripeEvent('checkout.session.completed', stripe.objects.get(sessionId));

@@ -47,8 +47,8 @@ const CORRUPTIONS = [
   [
     'bank_refund_excludes_chargebacks',
     `${insertRefund('bank_transfer')};
-     INSERT INTO chargebacks (reference, payment_id, amount, loss_amount, created_at)
-     SELECT 'chargeback', id, 1, 1, now() FROM payments`,
+     INSERT INTO chargebacks (reference, payment_id, amount, created_at)
+     SELECT 'chargeback', id, 1, now() FROM payments`,
   ],
   ['seller_balances_match_ledger', 'UPDATE seller_balances SET payable = payable + 0.01'],
   [
@@ -60,6 +60,7 @@ const CORRUPTIONS = [
   ['refunds_are_confirmed', insertRefund('card')],
   ['card_sessions_are_closed', `UPDATE card_sessions SET status = 'closing'`],
   ['sellers_are_paid', 'UPDATE seller_balances SET payable = 1'],
+  ['buyers_are_refunded', `UPDATE orders SET status = 'refunded'`],
   ['losses_are_explained', insertPosting('losses', 'gateway')],
 ];
 const EXTERNAL_STATE = { bankBalance: '-10000.00' };

@@ -67,7 +67,10 @@ export const MONEY_INVARIANTS = {
 
   // A gateway movement may be missing from the ledger only while something is due to record it.
   ledger_matches_gateway: `
-    WITH sessions AS (SELECT *, (request ->> 'orderId')::uuid AS order_id FROM dev.card_sessions)
+    WITH sessions AS (SELECT *, (request ->> 'orderId')::uuid AS order_id FROM dev.card_sessions),
+    acknowledged_events AS (
+      SELECT event ->> 'name' AS name, event -> 'data' AS data FROM dev.gateway_events
+      WHERE id NOT IN (SELECT unnest(unacknowledged_event_ids) FROM external_state))
     SELECT order_id, sum(amount) AS gateway_surplus FROM (
       SELECT order_id, amount FROM sessions
       WHERE status = 'paid' AND NOT EXISTS (
@@ -75,14 +78,17 @@ export const MONEY_INVARIANTS = {
       UNION ALL
       SELECT order_id, -refund.amount
       FROM dev.card_refunds AS refund JOIN sessions USING (payment_ref)
-      WHERE refund.status = 'succeeded' AND payment_ref NOT IN (
-        SELECT payments.reference FROM refunds JOIN payments ON payments.id = card_payment_id
-        WHERE refunds.method = 'card' AND confirmed_at IS NULL)
+      WHERE refund.status = 'succeeded' AND refund.idempotency_key NOT IN (
+        SELECT id || ':' || failure_count FROM refunds WHERE method = 'card' AND confirmed_at IS NULL)
       UNION ALL
-      SELECT order_id, -(event #>> '{data,amount}')::numeric
-      FROM dev.gateway_events JOIN sessions ON payment_ref = event #>> '{data,paymentRef}'
-      WHERE event ->> 'name' = 'payment.charged_back'
-        AND gateway_events.id NOT IN (SELECT unnest(unacknowledged_event_ids) FROM external_state)
+      SELECT order_id, -(data ->> 'amount')::numeric
+      FROM acknowledged_events JOIN sessions ON payment_ref = data ->> 'paymentRef'
+      WHERE name = 'payment.charged_back'
+      UNION ALL
+      SELECT order_id, max((data ->> 'reversedAmount')::numeric) FROM acknowledged_events
+      JOIN dev.card_chargebacks AS chargeback ON chargeback.id = data ->> 'chargebackRef'
+      JOIN sessions USING (payment_ref)
+      WHERE name = 'chargeback.reversed' GROUP BY order_id, chargeback.id
       UNION ALL
       SELECT order_id, -amount FROM ledger_entries WHERE account = 'gateway'
     ) AS movements GROUP BY order_id HAVING sum(amount) <> 0`,
@@ -104,7 +110,8 @@ export const MONEY_INVARIANTS = {
       FROM ledger_entries GROUP BY order_id
     ) AS balances USING (id)
     LEFT JOIN (
-      SELECT payments.reference AS payment_ref, sum(chargebacks.amount) AS charged_back
+      SELECT payments.reference AS payment_ref,
+        sum(chargebacks.amount - reversed_amount) AS charged_back
       FROM chargebacks JOIN payments ON payments.id = payment_id GROUP BY payments.reference
     ) AS chargeback_totals USING (payment_ref)
     WHERE buyer_funds < 0 OR (buyer_funds > 0 AND status <> 'pending_payment')
@@ -113,7 +120,7 @@ export const MONEY_INVARIANTS = {
       OR coalesce(payable, 0) <> CASE WHEN status = 'completed'
         THEN greatest(amount - coalesce(charged_back, 0), 0) ELSE 0 END
       OR coalesce(fees, 0) <> CASE WHEN status IN ('awaiting_transfer', 'completed')
-        THEN round(amount * 0.02, 2) - greatest(charged_back - amount, 0) ELSE 0 END`,
+        THEN greatest(round(amount * 0.02, 2) - greatest(charged_back - amount, 0), 0) ELSE 0 END`,
 
   ledger_matches_refunds: `
     SELECT order_id, sum(amount) AS refund_surplus FROM (
@@ -123,12 +130,12 @@ export const MONEY_INVARIANTS = {
 
   // Unlike the gateway, a bank does not refuse to return money that was already charged back.
   bank_refund_excludes_chargebacks: `
-    SELECT refunds.id, refunds.amount, sum(chargebacks.amount) AS charged_back FROM refunds
+    SELECT refunds.id, refunds.amount FROM refunds
     JOIN payments ON payments.id = card_payment_id
     JOIN chargebacks ON payment_id = payments.id
     WHERE refunds.method = 'bank_transfer' AND confirmed_at IS NULL
     GROUP BY refunds.id, payments.id
-    HAVING refunds.amount + sum(chargebacks.amount) > payments.amount`,
+    HAVING refunds.amount + sum(chargebacks.amount - reversed_amount) > payments.amount`,
 
   seller_balances_match_ledger: `
     SELECT seller_id, balance, sum(amount) AS surplus FROM (
@@ -158,7 +165,19 @@ export const SETTLEMENT_INVARIANTS = {
     WHERE status IN ('pending_payment', 'awaiting_transfer') OR is_disputed`,
   refunds_are_confirmed: 'SELECT id, method, amount FROM refunds WHERE confirmed_at IS NULL',
   card_sessions_are_closed: `SELECT id, status FROM card_sessions WHERE status <> 'closed'`,
-  sellers_are_paid: 'SELECT * FROM seller_balances WHERE held <> 0 OR payable > 0',
+  // A chargeback can be reversed after its seller has deleted their account.
+  sellers_are_paid: `
+    SELECT seller_id FROM seller_balances WHERE held <> 0 OR payable > 0
+    EXCEPT SELECT user_id FROM ledger_entries JOIN users ON users.id = user_id
+    WHERE event = 'chargeback_reversed' AND ledger_entries.created_at >= deleted_at`,
+  // A buyer has got back all of a card payment that no order kept.
+  buyers_are_refunded: `
+    SELECT id, sum(amount) AS unreturned_amount FROM (
+      SELECT id, amount FROM payments WHERE method = 'card'
+        AND reference NOT IN (SELECT payment_ref FROM orders WHERE status = 'completed')
+      UNION ALL SELECT card_payment_id, -amount FROM refunds
+      UNION ALL SELECT payment_id, reversed_amount - amount FROM chargebacks
+    ) AS movements GROUP BY id HAVING sum(amount) > 0`,
   // The only unavoidable loss is a chargeback of a payment that was refunded by bank transfer.
   losses_are_explained: `
     SELECT order_id FROM ledger_entries WHERE account = 'losses'

@@ -38,11 +38,17 @@ const SNAPSHOT_QUERIES = {
     JOIN dev.card_sessions AS gateway_session ON gateway_session.id = gateway_session_id
     WHERE gateway_session.status = 'open' ORDER BY sequence, close_due_at`,
   cardPayments: `
-    SELECT session.payment_ref AS "paymentRef", listing_id AS "listingId",
+    SELECT session.payment_ref AS reference, listing_id AS "listingId",
       (session.amount - returned_amount)::text AS "remainingAmount",
       orders.id IN (SELECT order_id FROM refunds WHERE confirmed_at IS NULL) AS "hasPendingRefund"
     FROM dev.card_sessions AS session JOIN orders ON orders.id = (request ->> 'orderId')::uuid
     WHERE session.status = 'paid' AND returned_amount < session.amount ORDER BY sequence`,
+  chargebacks: `
+    SELECT chargeback.id AS reference, listing_id AS "listingId",
+      (chargeback.amount - reversed_amount)::text AS "remainingAmount"
+    FROM dev.card_chargebacks AS chargeback JOIN dev.card_sessions USING (payment_ref)
+    JOIN orders ON orders.id = (request ->> 'orderId')::uuid
+    WHERE reversed_amount < chargeback.amount ORDER BY chargeback.sequence`,
   bankRefunds: `
     SELECT refunds.id, listing_id AS "listingId", refunds.amount::text
     FROM refunds JOIN orders ON orders.id = order_id

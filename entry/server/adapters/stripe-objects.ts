@@ -1,5 +1,5 @@
 import { CURRENCY, toMoney, type Money } from '@vanity/core/rules/money';
-import type { CardPayment, GatewayEvent, GatewayRefund } from '@vanity/server/ports';
+import type { CardPayment, Chargeback, GatewayEvent, GatewayRefund } from '@vanity/server/ports';
 import Big from 'big.js';
 import type { Stripe } from 'stripe';
 
@@ -43,17 +43,26 @@ async function findOwnSession(stripe: Stripe, paymentRef: string) {
   return session && orderId ? { orderId, sessionId: session.id } : null;
 }
 
-async function toChargebackEvent(
+function assertDisputeCurrency(disputeId: string, currency: string): void {
+  if (currency.toUpperCase() !== CURRENCY)
+    throw new Error(`Stripe dispute ${disputeId} has currency ${currency}, expected ${CURRENCY}`);
+}
+
+async function toChargeback(
   stripe: Stripe,
   { id, payment_intent: paymentRef, amount, currency }: Stripe.Dispute,
-): Promise<GatewayEvent | null> {
+): Promise<Chargeback | null> {
   if (typeof paymentRef !== 'string' || !(await findOwnSession(stripe, paymentRef))) return null;
-  if (currency.toUpperCase() !== CURRENCY)
-    throw new Error(`Stripe dispute ${id} has currency ${currency}, expected ${CURRENCY}`);
-  return {
-    name: 'payment.charged_back',
-    data: { chargebackRef: id, paymentRef, amount: convertFromFils(amount) },
-  };
+  assertDisputeCurrency(id, currency);
+  return { chargebackRef: id, paymentRef, amount: convertFromFils(amount) };
+}
+
+/** A partially won dispute has status `lost`, and only its balance transactions have the amount. */
+function getReinstatedAmount(dispute: Stripe.Dispute): Money {
+  if (dispute.status === 'won') return convertFromFils(dispute.amount);
+  const reinstatements = dispute.balance_transactions.filter(({ amount }) => amount > 0);
+  for (const { currency } of reinstatements) assertDisputeCurrency(dispute.id, currency);
+  return convertFromFils(reinstatements.reduce((sum, { amount }) => sum + amount, 0));
 }
 
 /** Returns null for an event that the marketplace does not act on. */
@@ -70,7 +79,15 @@ export async function toGatewayEvent(
     return session && { name: 'payment.declined', data: session };
   }
   // `charge.dispute.created` also fires for inquiries, which move no money.
-  if (event.type === 'charge.dispute.funds_withdrawn')
-    return toChargebackEvent(stripe, event.data.object);
+  if (event.type === 'charge.dispute.funds_withdrawn') {
+    const chargeback = await toChargeback(stripe, event.data.object);
+    return chargeback && { name: 'payment.charged_back', data: chargeback };
+  }
+  if (event.type === 'charge.dispute.funds_reinstated') {
+    const dispute = event.data.object;
+    if (!(await toChargeback(stripe, dispute))) return null;
+    const data = { chargebackRef: dispute.id, reversedAmount: getReinstatedAmount(dispute) };
+    return { name: 'chargeback.reversed', data };
+  }
   return null;
 }

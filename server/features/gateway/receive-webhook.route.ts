@@ -5,6 +5,7 @@ import { requireGateway } from '../../steps/outside-services.ts';
 import { settleCardPayment } from '../../steps/settle-payment.ts';
 import { recordChargeback } from './record-chargeback.ts';
 import { recordDecline } from './record-decline.ts';
+import { reverseChargeback } from './reverse-chargeback.ts';
 
 export default defineRoute('POST /v1/payments/webhook', async (context, { body, headers }) => {
   const event = Buffer.isBuffer(body)
@@ -21,6 +22,9 @@ export default defineRoute('POST /v1/payments/webhook', async (context, { body, 
       break;
     case 'payment.charged_back':
       await runTransaction(context, (tx) => recordChargeback(tx, event.data));
+      break;
+    case 'chargeback.reversed':
+      await runTransaction(context, (tx) => reverseChargeback(tx, event.data));
       break;
   }
   return {};

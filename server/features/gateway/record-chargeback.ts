@@ -1,27 +1,28 @@
 import { getSmallerAmount, subtractMoney, toMoney, ZERO_AMOUNT } from '@vanity/core/rules/money';
-import { PAID_ORDER_STATUSES } from '@vanity/core/rules/orders';
 import { RefusalError } from '@vanity/core/rules/refusal';
 import type { Transaction } from '../../db/transaction.ts';
 import type { Chargeback } from '../../ports.ts';
 import { openDispute } from '../../steps/disputes.ts';
 import { getOrderBalance, postToLedger } from '../../steps/ledger.ts';
 import { lockOrder, type OrderRow } from '../../steps/locks.ts';
+import { getSellerAccount, isKeptByOrder } from './chargeback-accounts.ts';
 import { offsetRefund } from './offset-refund.ts';
 
 /** The gateway fails a card refund of charged-back money, but nothing would stop a bank refund. */
-async function offsetBankRefund(
+async function offsetBankRefunds(
   tx: Transaction,
   order: OrderRow,
   paymentId: string,
 ): Promise<void> {
-  const refund = await tx.db
+  const refunds = await tx.db
     .selectFrom('refunds')
     .selectAll()
+    .where('orderId', '=', order.id)
     .where('cardPaymentId', '=', paymentId)
     .where('method', '=', 'bank_transfer')
     .where('confirmedAt', 'is', null)
-    .executeTakeFirst();
-  if (refund) await offsetRefund(tx, order, refund);
+    .execute();
+  for (const refund of refunds) await offsetRefund(tx, order, refund);
 }
 
 /**
@@ -41,9 +42,8 @@ export async function recordChargeback(tx: Transaction, chargeback: Chargeback):
   const { order } = locked;
 
   const amount = toMoney(chargeback.amount);
-  const isOrderPayment =
-    order.paymentRef === chargeback.paymentRef && PAID_ORDER_STATUSES.includes(order.status);
-  const sellerAccount = order.status === 'completed' ? 'seller_payable' : 'held';
+  const isOrderPayment = isKeptByOrder(order, chargeback.paymentRef);
+  const sellerAccount = getSellerAccount(order);
   const recoverableAmount = isOrderPayment ? amount : ZERO_AMOUNT;
   const sellerShare = getSmallerAmount(
     recoverableAmount,
@@ -61,13 +61,17 @@ export async function recordChargeback(tx: Transaction, chargeback: Chargeback):
       reference: chargeback.chargebackRef,
       paymentId: payment.id,
       amount,
-      lossAmount,
       createdAt: tx.getNow(),
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('reference')
     .executeTakeFirst();
   if (!inserted) return;
+  await tx.db
+    .updateTable('payments')
+    .set((eb) => ({ lossAmount: eb('lossAmount', '+', lossAmount) }))
+    .where('id', '=', payment.id)
+    .execute();
   await postToLedger(
     tx,
     'chargeback',
@@ -80,5 +84,5 @@ export async function recordChargeback(tx: Transaction, chargeback: Chargeback):
     inserted.reference,
   );
   if (isOrderPayment) await openDispute(tx, locked, 'chargeback');
-  else await offsetBankRefund(tx, order, payment.id);
+  else await offsetBankRefunds(tx, order, payment.id);
 }

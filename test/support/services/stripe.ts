@@ -77,7 +77,7 @@ function createStripeApi() {
     const amount = Number(form.get('amount'));
     const [session] = findObjects('checkout.session', paymentRef);
     const refunds = findObjects('refund', paymentRef).filter(({ status }) => status !== 'failed');
-    if (findObjects('dispute', paymentRef).length > 0)
+    if (findObjects('dispute', paymentRef).some(({ status }) => status !== 'won'))
       return createStripeError(400, 'The charge has been charged back');
     if (refunds.reduce((sum, refund) => sum + refund.amount, amount) > session.amount_total)
       return createStripeError(400, 'The amount exceeds the unrefunded amount');
@@ -128,14 +128,25 @@ export async function startStripeService() {
   }
 
   function createChargeback(paymentRef, amount) {
+    const fils = Number(amount.replace('.', ''));
     const dispute = api.storeObject('dp', {
       object: 'dispute',
       payment_intent: paymentRef,
-      amount: Number(amount.replace('.', '')),
+      amount: fils,
       currency: 'aed',
+      status: 'needs_response',
+      balance_transactions: [{ amount: -fils, currency: 'aed' }],
     });
     return signStripeEvent('charge.dispute.funds_withdrawn', dispute);
   }
 
-  return { ...api, ...service, gateway, submitCard, createChargeback };
+  function reverseChargeback(chargebackRef, amount) {
+    const fils = Number(amount.replace('.', ''));
+    const dispute = api.objects.get(chargebackRef);
+    dispute.status = fils === dispute.amount ? 'won' : 'lost';
+    dispute.balance_transactions.push({ amount: fils, currency: 'aed' });
+    return signStripeEvent('charge.dispute.funds_reinstated', dispute);
+  }
+
+  return { ...api, ...service, gateway, submitCard, createChargeback, reverseChargeback };
 }
