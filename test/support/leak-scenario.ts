@@ -1,5 +1,5 @@
 import { addDuration, DAY_MS } from '@vanity/core/rules/time';
-import { openLiveSocket } from './live-socket.ts';
+import { connectLiveSocket } from './live-socket.ts';
 import { buyListing, placeBid, setMaxBid } from './marketplace.ts';
 import {
   addPhone,
@@ -48,12 +48,24 @@ async function createHiddenListing(marketplace, { seller, buyer, stranger, bidde
 }
 
 async function watchListings(marketplace, viewer, listings) {
-  const socket = await openLiveSocket(marketplace.url, viewer.token);
+  const socket = await connectLiveSocket(marketplace.url, viewer.token);
   for (const { id } of listings) {
     socket.sendFrame({ type: 'watch', listingId: id });
     await socket.waitForFrame(({ listingId }) => listingId === id);
   }
   return socket;
+}
+
+/** Returns an array that receives the reply to each later write by `viewer`. */
+function recordWriteReplies(viewer) {
+  const replies = [];
+  const { call } = viewer;
+  viewer.call = async (key, ...callArguments) => {
+    const reply = await call(key, ...callArguments);
+    if (!key.startsWith('GET ')) replies.push(reply);
+    return reply;
+  };
+  return replies;
 }
 
 /** Creates one of each kind of private data while every viewer has a live socket open. */
@@ -84,8 +96,11 @@ export async function createLeakScenario(marketplace) {
     publish: false,
   });
   const sockets = {};
-  for (const [role, viewer] of Object.entries(viewers))
+  const writeReplies = {};
+  for (const [role, viewer] of Object.entries(viewers)) {
     sockets[role] = await watchListings(marketplace, viewer, [auction, hidden, draft]);
+    writeReplies[role] = recordWriteReplies(viewer);
+  }
 
   const draftPhoto = await uploadPhoto(seller);
   await editListing(seller, draft, { photos: [draftPhoto.id] });
@@ -110,10 +125,12 @@ export async function createLeakScenario(marketplace) {
     socket.sendFrame({ type: 'ping' });
     await socket.waitForFrame(({ type }) => type === 'pong');
   }
+  for (const { socket } of Object.values(sockets)) socket.terminate();
 
   return {
     viewers,
     sockets,
+    writeReplies,
     publicIds: [seller.id, buyer.id, auction.id, order.listingId],
     privateIds: [
       draft.id,
@@ -134,7 +151,7 @@ export async function createLeakScenario(marketplace) {
       sharedPhone: sharedPhone.slice(1),
       hiddenLastSeen,
       sharedLastSeen,
-      certificateId,
+      certificateUrl: `/photos/${certificateId}`,
       passwordHash: '$argon2',
     },
   };
