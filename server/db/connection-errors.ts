@@ -35,7 +35,8 @@ function suggestFix(error: unknown, role: string, database: string): string {
   if (code === '42501')
     return `Allow the role to create databases: sudo -u postgres psql -c 'ALTER ROLE "${role}" CREATEDB'`;
   if (code === '3D000') return `Create the database: createdb ${database}`;
-  if (code === '28P01' || /password/i.test(message)) {
+  // Peer authentication admits only the role named after the system user, so another needs TCP.
+  if (code === '28P01' || /password|peer authentication/i.test(message)) {
     return `Put the role's password in the address: export DATABASE_URL=postgres://${role}:PASSWORD@HOST:5432/${database}`;
   }
   if (code === '28000') return `Create the role: sudo -u postgres createuser --createdb ${role}`;

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabaseIfMissing } from '@vanity/dev/database';
 import { connectDatabase } from '@vanity/server/db/connection';
+import { describeConnectionError } from '@vanity/server/db/connection-errors';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 const PASSWORD = 'secret-password';
@@ -75,5 +76,14 @@ test('the dev entry says how to grant the right to create databases', async () =
 test('the server says how to create a missing database', async () => {
   await expect(connectDatabase(await startRefusingServer('3D000'), 1)).rejects.toThrow(
     'createdb numbers',
+  );
+});
+
+test('a failed peer authentication is answered with a TCP address', () => {
+  const error = new Error('Peer authentication failed for user "trader"');
+  error.code = '28000';
+
+  expect(describeConnectionError('postgres:///numbers?user=trader', error)).toContain(
+    'DATABASE_URL=postgres://trader:PASSWORD@HOST',
   );
 });
