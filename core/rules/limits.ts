@@ -28,6 +28,8 @@ export const IBAN_CHANGE_PAYOUT_DELAY_MS = 48 * HOUR_MS;
 export const UNPAID_COMMITMENT_LIMIT = 2;
 export const UNPAID_COMMITMENT_WINDOW_MS = 90 * DAY_MS;
 export const OWNERSHIP_PROOF_LIFETIME_MS = 90 * DAY_MS;
+/** After an upheld claim, only the claimant can publish the number for this long. */
+export const CLAIM_RESERVATION_DURATION_MS = 7 * DAY_MS;
 
 export const SESSION_LIFETIME_MS = 30 * DAY_MS;
 export const FRESH_SESSION_MAX_AGE_MS = 10 * MINUTE_MS;

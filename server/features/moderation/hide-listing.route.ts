@@ -1,15 +1,15 @@
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { defineTransactionRoute } from '../../define.ts';
 import { hideOffendingListing } from '../../steps/hide-listings.ts';
+import { findPartyIds } from '../../steps/listing-parties.ts';
 import { lockListing } from '../../steps/locks.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
-import { findInvolvedUserIds } from './involved-users.ts';
 
 export default defineTransactionRoute(
   'POST /v1/moderation/listings/:id/hide',
   async (tx, { id, user, body }) => {
     const listing = await lockListing(tx, id);
-    const involvedUserIds = await findInvolvedUserIds(tx, listing);
+    const involvedUserIds = await findPartyIds(tx, [listing]);
     await recordDecision(tx, {
       moderatorId: user.id,
       action: 'hide_listing',

@@ -1,10 +1,10 @@
 import { RefusalError, requireFound } from '@vanity/core/rules/refusal';
 import { getEntry } from '../../db/expressions.ts';
 import { defineTransactionRoute } from '../../define.ts';
+import { findPartyIds } from '../../steps/listing-parties.ts';
 import { lockListing, lockUsers } from '../../steps/locks.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
 import { notifyUsers } from '../../steps/notify.ts';
-import { findInvolvedUserIds } from './involved-users.ts';
 import { restoreListings } from './restore-listings.ts';
 
 export default defineTransactionRoute(
@@ -15,7 +15,7 @@ export default defineTransactionRoute(
     );
     const seller = getEntry(await lockUsers(tx, [sellerId]), sellerId);
     const listing = await lockListing(tx, id);
-    const involvedUserIds = await findInvolvedUserIds(tx, listing);
+    const involvedUserIds = await findPartyIds(tx, [listing]);
     await recordDecision(tx, {
       moderatorId: user.id,
       action: 'restore_listing',

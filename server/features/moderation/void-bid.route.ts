@@ -1,10 +1,10 @@
 import { RefusalError, requireFound } from '@vanity/core/rules/refusal';
 import { defineTransactionRoute } from '../../define.ts';
+import { findPartyIds } from '../../steps/listing-parties.ts';
 import { lockListing } from '../../steps/locks.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
 import { notifyUsers } from '../../steps/notify.ts';
 import { replayAuction } from '../../steps/replay-auction.ts';
-import { findInvolvedUserIds } from './involved-users.ts';
 
 export default defineTransactionRoute(
   'POST /v1/moderation/bids/:id/void',
@@ -13,7 +13,7 @@ export default defineTransactionRoute(
       await tx.db.selectFrom('bids').select('listingId').where('id', '=', id).executeTakeFirst(),
     );
     const listing = await lockListing(tx, listingId);
-    const involvedUserIds = await findInvolvedUserIds(tx, listing);
+    const involvedUserIds = await findPartyIds(tx, [listing]);
     await recordDecision(tx, {
       moderatorId: user.id,
       action: 'void_bid',

@@ -1,7 +1,9 @@
-import { OWNERSHIP_PROOF_LIFETIME_MS } from '@vanity/core/rules/limits';
+import {
+  CLAIM_RESERVATION_DURATION_MS,
+  OWNERSHIP_PROOF_LIFETIME_MS,
+} from '@vanity/core/rules/limits';
 import { checkIsImpartial } from '@vanity/core/rules/moderation';
 import { getNumberKey, type VanityNumber } from '@vanity/core/rules/numbers';
-import { CLAIM_RESERVATION_DURATION_MS } from '@vanity/core/rules/ownership';
 import { assertAllowed } from '@vanity/core/rules/refusal';
 import { addDuration } from '@vanity/core/rules/time';
 import { selectNumberHolders } from '../../db/listing-rows.ts';
