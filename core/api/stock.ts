@@ -138,7 +138,7 @@ export const stockEndpoints = {
     reply: 'file',
   },
   'POST /v1/imports': {
-    summary: 'Import listings from a CSV or XLSX file',
+    summary: 'Import listings from a CSV, XLSX or XLS file',
     ...importRequest,
     maxUploadBytes: MAX_IMPORT_BYTES,
     reply: importResultSchema,

@@ -35,8 +35,8 @@ export const fileRefusalTexts = {
     ar: 'هذا المصنّف تالف أو محمي بكلمة مرور أو ليس بصيغة XLSX. احفظه بصيغة XLSX من دون كلمة مرور.',
   },
   unsupported_encoding: {
-    en: 'This file’s text encoding is not UTF-8, so its letters could be misread. In Excel, save it as “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
-    ar: 'ترميز النص في هذا الملف ليس UTF-8، وقد تُقرأ حروفه خطأً. احفظه من Excel بصيغة CSV UTF-8 أو XLSX.',
+    en: 'This file is neither a workbook nor text in the UTF-8 encoding, so its letters could be misread. In Excel, save it as “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
+    ar: 'هذا الملف ليس مصنّفًا ولا نصًا بترميز UTF-8، وقد تُقرأ حروفه خطأً. احفظه من Excel بصيغة CSV UTF-8 أو XLSX.',
   },
   unbalanced_quotes: {
     en: 'Line {{line, integer}} has a quotation mark that is misplaced or never closed. Remove it.',
@@ -45,6 +45,18 @@ export const fileRefusalTexts = {
   several_sheets: {
     en: 'More than one sheet has numbers: {{sheetNames}}. Put them on one sheet, or save each as its own file.',
     ar: 'توجد أرقام في أكثر من ورقة: {{sheetNames}}. اجمعها في ورقة واحدة أو احفظ كل ورقة في ملف مستقل.',
+  },
+  several_tables: {
+    en: 'Line {{line, integer}} starts a second table with different columns. Use the same columns throughout, or save each table as its own file.',
+    ar: 'يبدأ في السطر {{line, integer}} جدول ثانٍ بأعمدة مختلفة. وحّد الأعمدة أو احفظ كل جدول في ملف مستقل.',
+  },
+  region_column_unmapped: {
+    en: 'Column {{column, integer}} seems to hold emirates. Choose it as “Emirate”, give it that header, or remove it.',
+    ar: 'يبدو أن العمود {{column, integer}} يحوي أسماء إمارات. اختر له «الإمارة» أو اجعلها عنوانه أو احذفه.',
+  },
+  code_column_unmapped: {
+    en: 'Column {{column, integer}} seems to hold plate codes. Choose it as “Code”, give it that header, or remove it.',
+    ar: 'يبدو أن العمود {{column, integer}} يحوي فئات اللوحات. اختر له «الفئة» أو اجعلها عنوانه أو احذفه.',
   },
   number_column_missing: {
     en: 'We could not tell which column holds the numbers. Choose it, or give it the header “Number”.',
@@ -57,6 +69,14 @@ export const fileRefusalTexts = {
   too_many_cells: {
     en: 'This row has more cells than the header. Put quotation marks around any value with a comma in it.',
     ar: 'خلايا هذا الصف أكثر من عناوين الأعمدة. ضع كل قيمة فيها فاصلة بين علامتي اقتباس.',
+  },
+  split_amount: {
+    en: '{{text, ltr}} may be one amount or two cells. Write the amount without a comma, or save the file as “Excel Workbook (.xlsx)”.',
+    ar: 'قد يكون {{text, ltr}} مبلغًا واحدًا أو خليتين. اكتب المبلغ من دون فاصلة أو احفظ الملف بصيغة XLSX.',
+  },
+  unreadable_amount: {
+    en: 'We cannot be sure what amount “{{text}}” is. Write it in dirhams with at most two decimals, such as 10,500 or 10,500.50.',
+    ar: 'لا يتضح المبلغ في «{{text}}». اكتبه بالدرهم وبخانتين عشريتين على الأكثر، مثل 10,500 أو 10,500.50.',
   },
   duplicate_row: {
     en: 'This number is already on line {{firstLine, integer}}.',

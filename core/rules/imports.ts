@@ -21,4 +21,6 @@ export const IMPORT_FIELDS = [
 ] as const;
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
+export const IMPORT_AMOUNT_FIELDS = ['price', 'startBid', 'reserve', 'minIncrement'] as const;
+
 export const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged', 'refused'] as const;

@@ -9,6 +9,11 @@ export type TableField = ImportField | 'soldOn';
 /** The field of each column by index, or null for a column that is ignored. */
 export type ColumnMapping<Field = TableField> = (Field | null)[];
 
+const ARABIC_LETTERS = /\p{Script=Arabic}/gu;
+const LATIN_LETTERS = /[a-z]/gi;
+/** Cells such as "Plate" and "Fixed price" let a data row spell this many headers. */
+const MAX_DATA_ROW_FIELD_COUNT = 2;
+
 type HeaderSpellings = Partial<Record<TableField, string[]>>;
 
 // "No." is usually a serial number, and "Notes" and "Cost" are often private, so none is listed.
@@ -45,7 +50,7 @@ const SECONDARY_SPELLINGS: HeaderSpellings = {
 /** Drops punctuation, the Arabic article and a dirham suffix, so "Price (AED)" equals "price". */
 function normalizeHeader(header: string): string {
   return normalizeName(normalizeTypedText(header.normalize('NFKC')))
-    .replace(/[()[\]:*#,/"]/g, '')
+    .replace(/[()[\]:*#,/|"]/g, '')
     .replace(/^ال|(?<=.)((in)?(aed|dhs|dirhams?)|(بال)?درهم|دا)$/g, '');
 }
 
@@ -70,8 +75,17 @@ export function createHeaderMapper<Field extends TableField>(
     ...(PRIMARY_SPELLINGS[field] ?? []),
   ]);
   const secondaryFields = indexSpellings(fields, (field) => SECONDARY_SPELLINGS[field] ?? []);
+  const findField = (header: string) => primaryFields.get(header) ?? secondaryFields.get(header);
+  /** Reduces a header such as "Price / السعر" to one language, if both name the same field. */
+  function toHeaderKey(cell: string): string {
+    if (cell.search(ARABIC_LETTERS) === -1) return normalizeHeader(cell);
+    const latinHeader = normalizeHeader(cell.replace(ARABIC_LETTERS, ''));
+    const arabicHeader = normalizeHeader(cell.replace(LATIN_LETTERS, ''));
+    const field = findField(latinHeader);
+    return field && field === findField(arabicHeader) ? latinHeader : normalizeHeader(cell);
+  }
   return (cells) => {
-    const headers = cells.map(normalizeHeader);
+    const headers = cells.map(toHeaderKey);
     const primaryMapping = headers.map((header) => primaryFields.get(header) ?? null);
     return headers.map((header, index) => {
       const field = secondaryFields.get(header);
@@ -87,25 +101,34 @@ interface Header<Field> {
   fieldCount: number;
 }
 
-function hasNumericCell({ cells }: SheetRow): boolean {
-  return cells.some((cell) => /^\+?\d[\d ,.-]*$/.test(normalizeTypedText(cell)));
+export function hasDigit({ cells }: SheetRow): boolean {
+  return cells.some((cell) => /\p{Decimal_Number}/u.test(cell));
 }
 
-/** Selects the row that names the most fields or, if none does, the row above the first number. */
+function hasNumericCell({ cells }: SheetRow): boolean {
+  return cells.some((cell) => /^(AED ?|\+)?\d[\d ,.-]*(AED)?$/i.test(normalizeTypedText(cell)));
+}
+
+/** Selects the row that names the most fields or, if none does, the row above the first digit. */
 export function findHeader<Field>(
   rows: SheetRow[],
   mapHeaders: HeaderMapper<Field>,
 ): Header<Field> {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const firstDataIndex = Math.max(0, topRows.findIndex(hasNumericCell));
+  const firstDataIndex = Math.max(0, topRows.findIndex(hasDigit));
   let header: Header<Field> = { rowIndex: firstDataIndex - 1, mapping: [], fieldCount: 0 };
+  let hasPassedData = false;
   for (const [rowIndex, row] of topRows.entries()) {
     const mapping = mapHeaders(row.cells);
     const fieldCount = new Set(mapping.filter((field) => field !== null)).size;
-    // "Plate" or "Mobile" beside a number is a type cell in a data row.
-    const isDataRow = fieldCount < 2 && hasNumericCell(row);
-    if (isDataRow && header.fieldCount >= 2) break;
-    if (!isDataRow && fieldCount > header.fieldCount) header = { rowIndex, mapping, fieldCount };
+    if (fieldCount <= MAX_DATA_ROW_FIELD_COUNT && hasNumericCell(row)) {
+      if (header.fieldCount >= 2) break;
+      hasPassedData = true;
+      continue;
+    }
+    const isSectionTitle = hasPassedData && fieldCount === 1;
+    if (!isSectionTitle && fieldCount > header.fieldCount)
+      header = { rowIndex, mapping, fieldCount };
   }
   return header;
 }

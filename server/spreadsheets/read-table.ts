@@ -1,17 +1,16 @@
 import { RefusalError, unwrapResult, type Refusal } from '@vanity/core/rules/refusal';
-import { getErrorCode } from '../db/connection-errors.ts';
 import type { TableField } from './headers.ts';
 import { isWorkbook, parseTable, type TableRequest } from './parse-table.ts';
-import { runWorker } from './run-worker.ts';
+import { runWorker, WorkerLimitError } from './run-worker.ts';
 import type { Table } from './table.ts';
 
 const WORKER_SCRIPT = new URL('./read-table.worker.ts', import.meta.url);
 /** Bounds a workbook that is within the size limits but has millions of cells. */
-const MAX_HEAP_MEGABYTES = 224;
+const MAX_HEAP_MEGABYTES = 256;
 /** Text up to this size is parsed in a fraction of the time that a worker takes to start. */
 const MAX_INLINE_BYTES = 128 * 1024;
 
-/** Reads a CSV or XLSX file. Throws a `RefusalError` if the file as a whole is unusable. */
+/** Reads a CSV, XLSX or XLS file. Throws a `RefusalError` if the file as a whole is unusable. */
 export async function readTable<Field extends TableField>(
   request: TableRequest<Field>,
 ): Promise<Table<Field>> {
@@ -22,8 +21,6 @@ export async function readTable<Field extends TableField>(
       await runWorker<Table<Field> | Refusal>(WORKER_SCRIPT, request, MAX_HEAP_MEGABYTES),
     );
   } catch (error) {
-    const code = getErrorCode(error);
-    const hasExceededLimit = code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR';
-    throw hasExceededLimit ? new RefusalError('file_unpacks_too_large') : error;
+    throw error instanceof WorkerLimitError ? new RefusalError('file_unpacks_too_large') : error;
   }
 }

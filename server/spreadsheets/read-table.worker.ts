@@ -1,11 +1,11 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { once } from 'node:events';
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { parseTable, type TableRequest } from './parse-table.ts';
 
-const request: TableRequest = workerData;
+const request: TableRequest = (await once(process, 'message'))[0];
 try {
-  parentPort?.postMessage(await parseTable(request));
+  process.send?.(await parseTable(request));
 } catch (error) {
   if (!(error instanceof RefusalError)) throw error;
-  parentPort?.postMessage(error.refusal);
+  process.send?.(error.refusal);
 }

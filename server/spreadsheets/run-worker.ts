@@ -1,33 +1,43 @@
+import { fork, type Serializable } from 'node:child_process';
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { SECOND_MS } from '@vanity/core/rules/time';
 import pLimit from 'p-limit';
 
 const MAX_CONCURRENT_WORKERS = 2;
 const WORKER_TIMEOUT_MS = 60 * SECOND_MS;
+const UNCAUGHT_EXCEPTION_EXIT_CODE = 1;
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_WORKERS);
 
+/** The worker ran out of memory or time. */
+export class WorkerLimitError extends Error {}
+
 /**
- * Runs a worker thread and returns its first message, so that parsing or writing a large file never
- * delays bids. Rejects with code `ERR_WORKER_OUT_OF_MEMORY` or `ABORT_ERR` if it exceeds a limit.
+ * Sends `request` to a child process and returns its reply, so that a large file never delays bids.
+ * A worker thread will not do: one large allocation past its heap limit aborts the whole server.
  */
 export function runWorker<Result>(
   script: URL,
-  workerData: unknown,
+  request: Serializable,
   maxHeapMegabytes?: number,
 ): Promise<Result> {
   return limitConcurrency(async () => {
-    const worker = new Worker(script, {
-      workerData,
-      resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes },
+    const worker = fork(script, {
+      execArgv: maxHeapMegabytes ? [`--max-heap-size=${maxHeapMegabytes}`] : [],
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+      timeout: WORKER_TIMEOUT_MS,
     });
-    try {
-      const signal = AbortSignal.timeout(WORKER_TIMEOUT_MS);
-      const result: Result = (await once(worker, 'message', { signal }))[0];
-      return result;
-    } finally {
-      await worker.terminate();
-    }
+    let reply: Result | undefined;
+    let errorOutput = '';
+    worker.stderr?.on('data', (chunk) => (errorOutput += chunk));
+    worker.once('message', (message: Result) => (reply = message));
+    worker.send(request);
+    const [exitCode, signal] = await once(worker, 'close');
+    if (reply !== undefined) return reply;
+    const message = `Worker ${script.pathname} exited with ${signal ?? exitCode}: ${errorOutput}`;
+    throw exitCode === UNCAUGHT_EXCEPTION_EXIT_CODE
+      ? new Error(message)
+      : new WorkerLimitError(message);
   });
 }

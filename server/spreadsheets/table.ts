@@ -1,7 +1,12 @@
 import { MAX_DESCRIPTION_LENGTH } from '@vanity/core/rules/limits';
 import type { Refusal } from '@vanity/core/rules/refusal';
 import type { ColumnMapping, TableField } from './headers.ts';
-import type { SheetRow } from './sheet.ts';
+import {
+  createCellCountCheck,
+  createSplitAmountChecks,
+  createUnmappedColumnChecks,
+} from './row-checks.ts';
+import type { Sheet, SheetRow } from './sheet.ts';
 
 const MAX_CELL_LENGTH = 50;
 const MAX_CODE_UNITS_PER_CHARACTER = 2;
@@ -33,11 +38,6 @@ function checkMapping(mapping: ColumnMapping): Refusal | null {
   return null;
 }
 
-function getCommonCellCount(rows: SheetRow[]): number {
-  const groups = [...Map.groupBy(rows, ({ cells }) => cells.length)];
-  return groups.toSorted(([, first], [, second]) => second.length - first.length)[0]?.[0] ?? 0;
-}
-
 /** Truncates and refuses an oversized cell, which a workbook could repeat in every row for free. */
 function mapRow(
   { line, cells }: SheetRow,
@@ -55,20 +55,28 @@ function mapRow(
   return row;
 }
 
+/** `requestedMapping` is the caller's own choice, which replaces `headerMapping`. */
 export function buildTable<Field extends TableField>(
   headers: string[],
-  dataRows: SheetRow[],
-  fullMapping: ColumnMapping<Field>,
+  { rows: dataRows, delimiter }: Sheet,
+  headerMapping: ColumnMapping<Field>,
+  requestedMapping: ColumnMapping<Field> | undefined,
 ): Table<Field> {
-  const columnCount = headers.length || Math.max(...dataRows.map(({ cells }) => cells.length));
+  // A workbook's cells cannot shift, so one beyond the last header is in a column without a header.
+  const columnCount =
+    delimiter && headers.length > 0
+      ? headers.length
+      : Math.max(headers.length, ...dataRows.map(({ cells }) => cells.findLastIndex(Boolean) + 1));
+  const fullMapping = requestedMapping ?? headerMapping;
   const mapping = Array.from({ length: columnCount }, (_, index) => fullMapping[index] ?? null);
   const mappingRefusal = checkMapping(mapping);
-  const maxCellCount = Math.max(columnCount, getCommonCellCount(dataRows));
-  // An unquoted 215,000 splits into two cells, and would otherwise be read as 215.
-  const checkCellCount = (cells: string[]): Refusal | null =>
-    cells.length > maxCellCount || cells.slice(columnCount).some((cell) => cell !== '')
-      ? { code: 'too_many_cells' }
-      : null;
+  const rowChecks = [
+    ...(delimiter ? [createCellCountCheck(dataRows, columnCount)] : []),
+    ...(delimiter === ',' ? createSplitAmountChecks(dataRows, mapping) : []),
+    ...(requestedMapping ? [] : createUnmappedColumnChecks(dataRows, mapping)),
+  ];
+  const checkRow = ({ cells }: SheetRow) =>
+    rowChecks.map((check) => check(cells)).find(Boolean) ?? null;
   return {
     mappingRefusal,
     columns: mapping.map((field, index) => {
@@ -79,6 +87,6 @@ export function buildTable<Field extends TableField>(
         field,
       };
     }),
-    rows: dataRows.map((row) => mapRow(row, mapping, mappingRefusal ?? checkCellCount(row.cells))),
+    rows: dataRows.map((row) => mapRow(row, mapping, mappingRefusal ?? checkRow(row))),
   };
 }

@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { once } from 'node:events';
 import { columnHeaderTexts, type ColumnName } from '@vanity/core/locales/spreadsheets';
 import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import { toUaeDateCell } from './dates.ts';
@@ -26,7 +26,7 @@ const CELL_BUILDERS: Record<CellFormat, (value: string | number) => Cell> = {
   }),
 };
 
-const { locale, columns, rows }: Workbook = workerData;
+const { locale, columns, rows }: Workbook = (await once(process, 'message'))[0];
 const headerCells = columns.map(({ name }): Cell => ({
   value: columnHeaderTexts[name][locale],
   fontWeight: 'bold',
@@ -42,4 +42,4 @@ const content = await writeExcelFile([headerCells, ...dataCells], {
   rightToLeft: locale === 'ar',
   stickyRowsCount: 1,
 }).toBuffer();
-parentPort?.postMessage(content);
+process.send?.(content);

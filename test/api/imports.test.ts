@@ -34,7 +34,7 @@ test('good rows become drafts, and a bad row is listed with its line and cause',
       line: 2,
       outcome: 'refused',
       listing: null,
-      error: { code: 'invalid_amount', field: 'price' },
+      error: { code: 'unreadable_amount', field: 'price' },
     },
     { line: 3, outcome: 'created', listing: { status: 'draft', value: '2' }, error: null },
   ]);

@@ -36,6 +36,11 @@ export function buildWorkbook(...sheets) {
   return write(workbook, { type: 'buffer', compression: true });
 }
 
+/** Saves an XLSX workbook again as one of SheetJS's `bookType` formats. */
+export function convertWorkbook(content, bookType) {
+  return write(read(content), { type: 'buffer', bookType });
+}
+
 /** Returns a downloaded workbook's bytes, its first sheet and that sheet's rows keyed by header. */
 export async function downloadWorkbook(user, endpoint, request = {}, locale = 'en') {
   const config = { responseType: 'arraybuffer', headers: { 'Accept-Language': locale } };

@@ -7,7 +7,7 @@ import type { Context } from '../../context.ts';
 import { runIdempotentTransaction, type Idempotency } from '../../db/idempotency.ts';
 import { runTransaction, type Transaction } from '../../db/transaction.ts';
 import type { RouteRequest } from '../../define.ts';
-import { createDateParser } from '../../spreadsheets/dates.ts';
+import { createCellParsers } from '../../spreadsheets/cell-parsers.ts';
 import type { Table } from '../../spreadsheets/table.ts';
 import { readTable } from '../../spreadsheets/read-table.ts';
 import { getChunkIdempotency, splitIntoChunks } from '../../steps/chunks.ts';
@@ -83,11 +83,11 @@ export async function importRows(
     shouldPublish: query.publish ?? false,
     defaultRegion: query.region ?? null,
   };
-  const parseDate = createDateParser(rows.flatMap(({ cells }) => cells.endsAt || []));
+  const parsers = createCellParsers(rows);
   const lineByKey = new Map<string, number>();
   const results: ImportResult['rows'] = [];
   for (const [chunkIndex, chunk] of splitIntoChunks(rows).entries()) {
-    const inputs = chunk.map((row) => parseListingRow(row, parseDate));
+    const inputs = chunk.map((row) => parseListingRow(row, parsers));
     const work = (tx: Transaction) => importChunk(tx, inputs, lineByKey, options);
     const importedRows = await (query.dryRun
       ? runDiscardedTransaction(context, work)

@@ -4,7 +4,7 @@ import { assertAllowed, isRefusal, type Refusal } from '@vanity/core/rules/refus
 import { getUaeDate, type Timestamp } from '@vanity/core/rules/time';
 import type { Insertable, Kysely } from 'kysely';
 import type { DB, ReferenceSales } from '../../db/row-types.ts';
-import { createDateParser, type DateParser } from '../../spreadsheets/dates.ts';
+import { createCellParsers, type CellParsers } from '../../spreadsheets/cell-parsers.ts';
 import type { RowCells } from '../../spreadsheets/table.ts';
 import { readTable } from '../../spreadsheets/read-table.ts';
 import { splitIntoChunks } from '../../steps/chunks.ts';
@@ -22,12 +22,19 @@ interface SalesImport {
   refusedRows: { line: number; refusal: Refusal }[];
 }
 
-function parseSale(cells: RowCells, parseDate: DateParser, now: Timestamp): Sale | Refusal {
+function parseSale(
+  cells: RowCells,
+  { parseAmount, parseDate }: CellParsers,
+  now: Timestamp,
+): Sale | Refusal {
   const number = checkCellsIntact(cells) ?? parseRowNumber(cells);
   if (isRefusal(number)) return number;
   if (number.type === 'plate' && !number.region) return { code: 'required', field: 'region' };
   if (!number.isCodeKnown) return { code: 'required', field: 'plateCode' };
-  const price = parsePrice(normalizeCell(cells.price));
+  const priceText = normalizeCell(cells.price);
+  if (priceText === '') return { code: 'required', field: 'price' };
+  const amount = parseAmount(priceText);
+  const price = isRefusal(amount) ? amount : parsePrice(amount);
   if (isRefusal(price)) return { ...price, field: 'price' };
   const dateText = normalizeCell(cells.soldOn);
   if (dateText === '') return { code: 'required', field: 'soldOn' };
@@ -45,11 +52,11 @@ export async function importSales(
 ): Promise<SalesImport> {
   const { rows, mappingRefusal } = await readTable({ content, fields: SALE_FIELDS });
   assertAllowed(mappingRefusal);
-  const parseDate = createDateParser(rows.flatMap(({ cells }) => cells.soldOn ?? []));
+  const parsers = createCellParsers(rows);
   const sales: Sale[] = [];
   const refusedRows: SalesImport['refusedRows'] = [];
   for (const { line, cells, refusal } of rows) {
-    const sale = refusal ?? parseSale(cells, parseDate, now);
+    const sale = refusal ?? parseSale(cells, parsers, now);
     if (isRefusal(sale)) refusedRows.push({ line, refusal: sale });
     else sales.push(sale);
   }

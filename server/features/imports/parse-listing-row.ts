@@ -1,12 +1,10 @@
 import type { ListingValues, SaleTerms } from '@vanity/core/forms/listing-form';
-import { parseAmount } from '@vanity/core/rules/money';
+import { IMPORT_AMOUNT_FIELDS } from '@vanity/core/rules/imports';
 import { isRefusal, type Refusal } from '@vanity/core/rules/refusal';
-import type { DateParser } from '../../spreadsheets/dates.ts';
+import type { CellParsers } from '../../spreadsheets/cell-parsers.ts';
 import type { RowCells, TableRow } from '../../spreadsheets/table.ts';
 import { checkCellsIntact, findSaleModeByName, normalizeCell } from './cell-values.ts';
 import { parseRowNumber, type RowNumber } from './parse-row-number.ts';
-
-const AMOUNT_FIELDS = ['price', 'startBid', 'reserve', 'minIncrement'] as const;
 
 /** Holds only the fields whose cells are filled, so that a blank cell never erases anything. */
 export type RowContent = Partial<SaleTerms & Pick<ListingValues, 'description'>>;
@@ -19,7 +17,10 @@ export interface ListingRowInput {
   listingId: string;
 }
 
-function parseRowContent(cells: RowCells, parseDate: DateParser): RowContent | Refusal {
+function parseRowContent(
+  cells: RowCells,
+  { parseAmount, parseDate }: CellParsers,
+): RowContent | Refusal {
   const content: RowContent = cells.description ? { description: cells.description } : {};
   const saleModeText = normalizeCell(cells.saleMode);
   if (saleModeText) {
@@ -27,7 +28,7 @@ function parseRowContent(cells: RowCells, parseDate: DateParser): RowContent | R
     if (!saleMode) return { code: 'unknown_sale_mode', field: 'saleMode', text: saleModeText };
     content.saleMode = saleMode;
   }
-  for (const field of [...AMOUNT_FIELDS, 'endsAt'] as const) {
+  for (const field of [...IMPORT_AMOUNT_FIELDS, 'endsAt'] as const) {
     const text = normalizeCell(cells[field]);
     if (text === '') continue;
     const value = field === 'endsAt' ? parseDate(text) : parseAmount(text);
@@ -37,14 +38,14 @@ function parseRowContent(cells: RowCells, parseDate: DateParser): RowContent | R
   return content;
 }
 
-export function parseListingRow(row: TableRow, parseDate: DateParser): ListingRowInput {
+export function parseListingRow(row: TableRow, parsers: CellParsers): ListingRowInput {
   const { line, cells } = row;
   // `planRow` checks the description, and only if it differs from the stored one.
   const refusal = row.refusal ?? checkCellsIntact({ ...cells, description: '' });
   return {
     line,
     number: refusal ?? parseRowNumber(cells),
-    content: refusal ?? parseRowContent(cells, parseDate),
+    content: refusal ?? parseRowContent(cells, parsers),
     listingId: normalizeCell(cells.listingId).toLowerCase(),
   };
 }

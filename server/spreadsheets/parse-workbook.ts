@@ -1,16 +1,23 @@
-import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import { MAX_IMPORT_UNPACKED_BYTES } from '@vanity/core/rules/imports';
+import { CFB, read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { MAX_IMPORT_ROWS, MAX_IMPORT_UNPACKED_BYTES } from '@vanity/core/rules/imports';
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { SECOND_MS, toTimestamp } from '@vanity/core/rules/time';
 import { unzipSync, zipSync } from 'fflate';
-import { appendRow, type Sheet, type SheetRow } from './sheet.ts';
+import { appendRow, MAX_SHEET_ROWS, type SheetRow } from './sheet.ts';
 
 const WORKBOOK_PART_NAME = /^(?!META-INF\/).*\.(xml|rels)$/;
+/** Matches once for each row of a sheet's XML that has a value. */
+const FILLED_ROW_XML = /[^>]<\/[vt]>.*?(<\/row>|$)/gs;
 const FORMULA_ERROR = '#N/A';
 const EXCEL_PRECISION = 15;
 /** Excel shows a number from this size on in scientific notation, and saves it so in a CSV file. */
 const SCIENTIFIC_NOTATION_MINIMUM = 1e11;
 const SCIENTIFIC_NOTATION_PRECISION = 6;
+
+export interface NamedSheet {
+  name: string;
+  rows: SheetRow[];
+}
 
 function formatNumberCell(value: number): string {
   // 971501000000 may be what remains of 9.71501E+11, so it keeps the notation that gets it refused.
@@ -38,6 +45,12 @@ function formatCell(cell: CellObject | undefined): string {
   return String(value ?? '').replace(/[\0\p{Surrogate}]/gu, '\ufffd');
 }
 
+/** Takes milliseconds, whereas SheetJS would first parse every row for many seconds. */
+function hasTooManyRows(part: Uint8Array): boolean {
+  const filledRows = Buffer.from(part.buffer).toString('latin1').matchAll(FILLED_ROW_XML);
+  return !filledRows.drop(MAX_SHEET_ROWS).next().done;
+}
+
 /**
  * Returns the workbook's XML parts as an uncompressed archive. SheetJS inflates without a limit,
  * whereas fflate never allocates more than the sizes that `filter` has seen.
@@ -51,12 +64,21 @@ function unpackWorkbook(content: Uint8Array): Buffer {
       return WORKBOOK_PART_NAME.test(name);
     },
   });
+  if (Object.values(parts).some(hasTooManyRows))
+    throw new RefusalError('too_many_rows', { maximum: MAX_IMPORT_ROWS });
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
-function readWorkbook(content: Uint8Array): WorkBook {
+/** An XLS file from before Excel 97 has no "Workbook" stream, and its text is not Unicode. */
+function isUnicodeXls(content: Buffer): boolean {
+  return (
+    content.toString('latin1', 0, 2) !== 'PK' && Boolean(CFB.find(CFB.read(content), '/Workbook'))
+  );
+}
+
+function readWorkbook(content: Buffer): WorkBook {
   try {
-    return read(unpackWorkbook(content), {
+    return read(isUnicodeXls(content) ? content : unpackWorkbook(content), {
       dense: true,
       cellDates: true,
       cellHTML: false,
@@ -82,8 +104,8 @@ function readRows(worksheet: WorkSheet): SheetRow[] {
 }
 
 /** Returns the workbook's visible sheets. */
-export function parseXlsx(content: Uint8Array): Sheet[] {
-  const workbook = readWorkbook(content);
+export function parseWorkbook(content: Uint8Array): NamedSheet[] {
+  const workbook = readWorkbook(Buffer.from(content));
   return workbook.SheetNames.flatMap((name, index) => {
     if (workbook.Workbook?.Sheets?.[index]?.Hidden) return [];
     const worksheet = workbook.Sheets[name];
