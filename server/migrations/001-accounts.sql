@@ -89,6 +89,7 @@ CREATE TABLE blocks (
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (blocker_id, blocked_id)
 );
+CREATE INDEX blocks_blocker ON blocks (blocker_id, sequence);
 
 CREATE TABLE notifications (
   id uuid PRIMARY KEY,

@@ -18,6 +18,7 @@ CREATE TABLE reports (
 );
 CREATE UNIQUE INDEX reports_one_open ON reports (target_id, reporter_id) WHERE status = 'open';
 CREATE INDEX reports_queue ON reports (sequence) WHERE status = 'open';
+CREATE INDEX reports_reported_user ON reports (reported_user_id) WHERE status = 'open';
 
 CREATE TABLE moderation_log (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -15,6 +15,7 @@ import {
   importFile,
   listOwnListings,
 } from '../support/spreadsheets.ts';
+import { submitDecision } from '../support/user-actions.ts';
 
 const TWO_CHUNK_ROW_COUNT = 210;
 
@@ -212,6 +213,43 @@ test('the summary counts views and bids by UAE date', async () => {
     { day, viewCount: 1, bidCount: 2 },
     { day: getUaeDate(marketplace.clock.getNow()), viewCount: 0, bidCount: 0 },
   ]);
+});
+
+test('the summary stops counting a voided bid', async () => {
+  const { id } = await marketplace.publishAuction(dealer);
+  for (const amount of ['10000', '20000'])
+    await placeBid(await marketplace.createUser(), { id }, amount);
+  const [bid] = (await dealer.call('GET /v1/listings/:id/bids', { id })).items;
+  await submitDecision(await marketplace.createModerator(), 'bids/:id/void', bid);
+
+  const { days } = await dealer.call('GET /v1/me/listings/summary');
+
+  expect(days.reduce((sum, { bidCount }) => sum + bidCount, 0)).toBe(1);
+});
+
+test('the summary stops counting a deleted draft', async () => {
+  const { id } = await marketplace.publishListing(dealer, { publish: false });
+  await marketplace.publishListing(dealer, { publish: false });
+
+  await dealer.call('DELETE /v1/listings/:id', { id });
+
+  expect(await countListings(dealer)).toMatchObject({ draft: 1 });
+});
+
+test('two overlapping transactions both change a seller’s counts, and neither waits', async () => {
+  const first = await marketplace.publishListing(dealer);
+  const second = await marketplace.publishListing(dealer);
+
+  await marketplace.db.transaction().execute(async (db) => {
+    await db
+      .updateTable('listings')
+      .set({ status: 'expired' })
+      .where('id', '=', first.id)
+      .execute();
+    await dealer.call('POST /v1/listings/:id/end', { id: second.id });
+  });
+
+  expect(await countListings(dealer)).toMatchObject({ active: 0, expired: 2 });
 });
 
 test('an imported stock does not fill the newest listings of Home', async () => {

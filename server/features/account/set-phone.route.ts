@@ -14,11 +14,13 @@ export default defineRoute(
       { purpose: 'contact', recipient: phone, userId: user.id, code, idempotency },
       async (tx) => {
         const account = await lockUser(tx, user.id);
+        const digits = phone.replace('+', '');
         const listedNumbers = await selectNumberHolders(tx)
           .clearSelect()
           .select(['value', 'isInTransfer'])
           .where('sellerId', '=', user.id)
           .where('type', '<>', 'plate')
+          .where('value', 'in', [digits, `00${digits}`])
           .execute();
         const listing = listedNumbers.find(({ value }) => toAccountPhone(value) === phone);
         if (listing?.isInTransfer) throw new RefusalError('phone_already_sold', { field: 'phone' });

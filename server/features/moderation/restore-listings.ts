@@ -17,6 +17,8 @@ async function findSupersededIds(
     .innerJoin('listings as later', 'later.numberKey', 'hidden.numberKey')
     .select('hidden.id')
     .where(isAnyOf('hidden.id', getIds(candidates)))
+    // Implied by the join, but only `value` has an index that covers sold listings.
+    .whereRef('later.value', '=', 'hidden.value')
     .where('later.status', '=', 'sold')
     .whereRef('later.listedAt', '>', 'hidden.listedAt')
     .execute();
