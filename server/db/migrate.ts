@@ -7,17 +7,23 @@ import type { DB } from './row-types.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../migrations');
 
+async function runMigrationFile(db: Kysely<unknown>, fileName: string): Promise<void> {
+  const statements = await readFile(path.join(MIGRATIONS_DIRECTORY, fileName), 'utf8');
+  await sql`SAVEPOINT migration`.execute(db);
+  try {
+    await sql.raw(statements).execute(db);
+  } catch (error) {
+    // In an aborted transaction, Kysely's unlock query would fail too and replace this error.
+    await sql`ROLLBACK TO SAVEPOINT migration`.execute(db);
+    throw new Error(`${fileName}: ${String(error)}`, { cause: error });
+  }
+}
+
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
   for (const fileName of await readdir(MIGRATIONS_DIRECTORY)) {
     if (!fileName.endsWith('.sql')) continue;
-    migrations[fileName] = {
-      async up(db) {
-        await sql
-          .raw(await readFile(path.join(MIGRATIONS_DIRECTORY, fileName), 'utf8'))
-          .execute(db);
-      },
-    };
+    migrations[fileName] = { up: (db) => runMigrationFile(db, fileName) };
   }
   return migrations;
 }
