@@ -9,6 +9,7 @@ import type { Route } from '../define.ts';
 import { registerApiDocs } from './api-docs.ts';
 import { registerAppLinks } from './app-links.ts';
 import { registerTextCompression } from './compression.ts';
+import { registerConnectionDraining } from './connection-draining.ts';
 import { convertErrorToRefusal, sendRefusal } from './refusals.ts';
 import { registerRoute } from './register-route.ts';
 import { registerSecurityHeaders } from './security-headers.ts';
@@ -18,18 +19,6 @@ import { registerWebApp } from './web-app.ts';
 const MAX_BODY_BYTES = 1024 * 1024;
 /** Long enough to receive the largest photo over a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
-
-/** Without this, `close` waits for the keep-alive timeout of each connection that was busy. */
-function registerConnectionDraining(http: FastifyInstance): void {
-  let isClosing = false;
-  http.addHook('preClose', async () => {
-    isClosing = true;
-  });
-  http.addHook('onSend', (_request, reply, payload, done) => {
-    if (isClosing) reply.header('connection', 'close');
-    done(null, payload);
-  });
-}
 
 export async function createHttpServer(
   context: Context,

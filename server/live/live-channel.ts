@@ -11,6 +11,13 @@ import { createUserDispatcher } from './user-dispatcher.ts';
 
 const MAX_FRAME_BYTES = 4096;
 const HEARTBEAT_INTERVAL_MS = 30_000;
+/** An offline phone never answers a close frame, and ws's default of 30 s would block a shutdown. */
+const CLOSE_TIMEOUT_MS = 2000;
+const SOCKET_OPTIONS = {
+  maxPayload: MAX_FRAME_BYTES,
+  perMessageDeflate: false,
+  closeTimeout: CLOSE_TIMEOUT_MS,
+};
 
 /** Serves the WebSocket at `/v1/live`, and returns the function that stops its background work. */
 export async function registerLiveChannel(
@@ -22,7 +29,7 @@ export async function registerLiveChannel(
   const socketsAwaitingPong = new WeakSet<WebSocket>();
 
   await http.register(websocket, {
-    options: { maxPayload: MAX_FRAME_BYTES, perMessageDeflate: false },
+    options: SOCKET_OPTIONS,
     errorHandler: (_error, socket) => socket.terminate(),
   });
   http.get('/v1/live', { websocket: true, schema: { hide: true } }, (socket) => {

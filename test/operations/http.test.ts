@@ -51,14 +51,15 @@ describe('the browser app', () => {
     expect(headers['cache-control']).toBe('public, max-age=31536000, immutable');
   });
 
-  test('a file without a hash is revalidated by its ETag', async () => {
-    const { headers } = await fetchPath('/favicon.ico');
+  test.each(['/favicon.ico', '/service-worker.js'])(
+    '%s is revalidated by its ETag',
+    async (path) => {
+      const { headers } = await fetchPath(path);
 
-    expect(headers['cache-control']).toBe('public, max-age=0');
-    expect((await fetchPath('/favicon.ico', { 'if-none-match': headers.etag })).statusCode).toBe(
-      304,
-    );
-  });
+      expect(headers['cache-control']).toBe('public, max-age=0');
+      expect((await fetchPath(path, { 'if-none-match': headers.etag })).statusCode).toBe(304);
+    },
+  );
 
   test.each([
     SCRIPT_PATH.replace('main', 'missing'),

@@ -3,13 +3,13 @@ import { once } from 'node:events';
 import { PROJECT_DIRECTORY } from '@vanity/dev/start-dev-server';
 import { vi } from 'vitest';
 
-/** Runs an entry file with `variables`, and with none of the developer's own service settings. */
-export function spawnEntry(commandArguments, variables) {
+/** Runs `program` with `variables`, and with none of the developer's own service settings. */
+export function spawnProgram(program, commandArguments, { workingDirectory, variables = {} }) {
   const inherited = Object.entries(process.env).filter(([name]) =>
     /^(PG.+|PATH|HOME|USER)$/.test(name),
   );
-  const child = spawn(process.execPath, commandArguments, {
-    cwd: PROJECT_DIRECTORY,
+  const child = spawn(program, commandArguments, {
+    cwd: workingDirectory,
     env: { ...Object.fromEntries(inherited), ...variables },
   });
   let output = '';
@@ -31,4 +31,9 @@ export function spawnEntry(commandArguments, variables) {
     return exited;
   }
   return { exited, getOutput: () => output, waitForOutput, stop };
+}
+
+export function spawnEntry(commandArguments, variables) {
+  const options = { workingDirectory: PROJECT_DIRECTORY, variables };
+  return spawnProgram(process.execPath, commandArguments, options);
 }

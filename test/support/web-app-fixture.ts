@@ -10,6 +10,7 @@ export const IMAGE_PATH = `/assets/icon.${HASH}@2x.png`;
 export const WEB_APP_FILES = {
   '/index.html': '<!doctype html><html><head><title>App</title></head><body>App page</body></html>',
   '/favicon.ico': 'icon',
+  '/service-worker.js': 'self.skipWaiting();',
   [SCRIPT_PATH]: 'console.log("script");\n'.repeat(5000),
   [FONT_PATH]: 'font'.repeat(5000),
   [IMAGE_PATH]: 'image'.repeat(5000),
