@@ -1,12 +1,14 @@
 import type { ApiClient } from '@vanity/core/api-client';
 import type { ListingDetail } from '@vanity/core/api/listings';
 import { suggestBidAmounts } from '@vanity/core/rules/bidding';
+import { pickNumber } from '@vanity/core/rules/numbers';
 import { RefusalError } from '@vanity/core/rules/refusal';
-import { addDuration, HOUR_MS, MINUTE_MS } from '@vanity/core/rules/time';
+import { addDuration, getUaeDate, HOUR_MS, MINUTE_MS } from '@vanity/core/rules/time';
 import { createRandom, type Random } from '../random.ts';
 import type { DevServer } from '../start-dev-server.ts';
 import { connectDemoAccount } from './accounts.ts';
 import { generateNumber, generatePrice } from './numbers.ts';
+import { insertMadeUpSales } from './sales.ts';
 
 const AUCTION_SHARE = 0.12;
 const ENDING_SOON_MINUTES = [8, 14, 25, 40, 55, 90];
@@ -69,17 +71,19 @@ async function publishAuction(
 }
 
 async function completeSale(
-  { random, collectors }: Market,
+  { server, random, collectors }: Market,
   seller: ApiClient,
   listing: ListingDetail,
 ): Promise<void> {
   const buyer = random.pickOne(collectors);
-  const { id } = await buyer('POST /v1/listings/:id/buy', {
+  const { id, amount } = await buyer('POST /v1/listings/:id/buy', {
     id: listing.id,
     body: { price: listing.price ?? '' },
   });
   const { url = '' } = await buyer('POST /v1/orders/:id/payments', { id });
   await fetch(url, { method: 'POST', body: new URLSearchParams({ outcome: 'succeeded' }) });
+  const soldOn = getUaeDate(server.clock.getNow());
+  await insertMadeUpSales(server, [{ ...pickNumber(listing), price: amount, soldOn }]);
   for (const party of [buyer, seller]) await party('POST /v1/orders/:id/confirm', { id });
   await buyer('POST /v1/orders/:id/rating', {
     id,

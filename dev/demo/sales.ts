@@ -18,25 +18,30 @@ export function generateSale(random: Random, now: Timestamp) {
   };
 }
 
-/** Adds made-up sales if there are none, and returns once the price guide has learned them. */
-export async function seedDemoSales({ context }: DevServer): Promise<void> {
-  const existingSale = await context.db
+/** Also marks a demo order as made up, since the price guide prefers an order's reference sale. */
+export async function insertMadeUpSales(
+  { context }: DevServer,
+  sales: ReturnType<typeof generateSale>[],
+): Promise<void> {
+  await context.db
+    .insertInto('referenceSales')
+    .values(sales.map((sale) => ({ ...sale, isMadeUp: true })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Adds the made-up sales once, and returns when the price guide has learned them. */
+export async function seedDemoSales(server: DevServer): Promise<void> {
+  const { db, getNow } = server.context;
+  const { saleCount } = await db
     .selectFrom('referenceSales')
-    .select('id')
+    .select(db.fn.countAll<number>().as('saleCount'))
     .where('isMadeUp', '=', true)
-    .limit(1)
-    .executeTakeFirst();
-  if (!existingSale) {
+    .executeTakeFirstOrThrow();
+  if (saleCount < DEMO_SALE_COUNT) {
     const random = createRandom(DEMO_SALE_SEED);
-    const sales = Array.from({ length: DEMO_SALE_COUNT }, () => ({
-      ...generateSale(random, context.getNow()),
-      isMadeUp: true,
-    }));
-    await context.db
-      .insertInto('referenceSales')
-      .values(sales)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    const sales = Array.from({ length: DEMO_SALE_COUNT }, () => generateSale(random, getNow()));
+    await insertMadeUpSales(server, sales);
   }
-  await refreshModels(context);
+  await refreshModels(server.context);
 }

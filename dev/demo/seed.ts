@@ -11,8 +11,9 @@ export async function seedDemoData(server: DevServer, listingCount: number): Pro
     await sql`SELECT pg_advisory_lock(hashtext('demo data'))`.execute(connection);
     try {
       await seedDemoAccounts(server);
-      if (listingCount > 0)
-        await Promise.all([seedDemoListings(server, listingCount), seedDemoSales(server)]);
+      if (listingCount === 0) return;
+      await seedDemoListings(server, listingCount);
+      await seedDemoSales(server);
     } finally {
       await sql`SELECT pg_advisory_unlock_all(); RESET ALL`.execute(connection);
     }

@@ -1,7 +1,10 @@
 import { getUaeDate, HOUR_MS } from '@vanity/core/rules/time';
 import { seedDemoData } from '@vanity/dev/demo/seed';
+import { createHttpClient } from '@vanity/dev/http-client';
+import { startDevServer } from '@vanity/dev/start-dev-server';
 import { getModels } from '@vanity/server/features/price-guide/model-cache';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { loadSales } from '@vanity/server/features/price-guide/sales';
+import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { buyListing, getRefusal } from '../support/marketplace.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
 import { createPlate, generateSales, getRelativeError, getTruePrice } from './synthetic-sales.ts';
@@ -49,12 +52,21 @@ test('an invalid number is refused', async () => {
 });
 
 describe('reference sales', () => {
-  test('give an estimate within the hour', async () => {
+  test('give an estimate as soon as they are imported', async () => {
     await insertReferenceSales(generateSales(100));
 
-    const { estimate } = await getGuideAfterAnHour({ ...PLATE, value: '٤٧٥٤' });
+    const { estimate } = await getGuide({ ...PLATE, value: '٤٧٥٤' });
 
     expect(getRelativeError(estimate, getTruePrice(PLATE))).toBeLessThan(0.1);
+  });
+
+  test('in price order give an unbiased estimate when only a sample is fitted', async () => {
+    const sales = generateSales(600, { noise: 1, generateNumber: () => PLATE });
+    await insertReferenceSales(sales.toSorted((first, second) => second.price - first.price));
+
+    const { estimate } = await getGuide(PLATE);
+
+    expect(getRelativeError(estimate, getTruePrice(PLATE))).toBeLessThan(0.2);
   });
 
   test('are read again after a price is corrected', async () => {
@@ -95,6 +107,36 @@ describe('orders', () => {
     });
   });
 
+  test('a completed order reaches another server process when its jobs run', async () => {
+    const otherServer = await startDevServer({
+      databaseUrl: marketplace.context.settings.databaseUrl,
+    });
+    onTestFinished(otherServer.stop);
+    await otherServer.runDueJobs();
+    const query = { type: 'mobile', value: '0506667788' };
+    await marketplace.createCompletedSale(query);
+    await marketplace.advanceClock(HOUR_MS);
+
+    await otherServer.runDueJobs();
+
+    const { comparables } = await createHttpClient(otherServer.url)('GET /v1/price-guide', {
+      query,
+    });
+    expect(comparables[0].number).toMatchObject(query);
+  });
+
+  test('an order that is also imported counts once', async () => {
+    const number = { type: 'mobile', value: '0507778899' };
+    const { order } = await marketplace.createCompletedSale(number);
+
+    await insertReferenceSales([
+      { ...number, price: order.amount, soldOn: getUaeDate(order.paidAt) },
+    ]);
+
+    const values = await getComparableValues(number);
+    expect(values.filter((value) => value === number.value)).toHaveLength(1);
+  });
+
   test('an order that awaits its transfer is not a sale', async () => {
     const number = { type: 'mobile', value: '0502223344' };
     await marketplace.createPaidSale(number);
@@ -130,19 +172,34 @@ describe('orders', () => {
   });
 });
 
-describe('demo data', () => {
-  test('has no sales when it has no listings', async () => {
-    await seedDemoData(marketplace, 0);
+test('demo data without listings has no sales', async () => {
+  await seedDemoData(marketplace, 0);
 
-    expect(await getGuideAfterAnHour(PLATE)).toMatchObject({ saleCount: 0 });
+  expect(await getGuideAfterAnHour(PLATE)).toMatchObject({ saleCount: 0 });
+});
+
+describe('demo data', () => {
+  const demoMarketplace = setUpMarketplace();
+
+  beforeAll(() => seedDemoData(demoMarketplace, 70));
+
+  test('gives an estimate that is marked as made up', async () => {
+    const guide = await demoMarketplace.guest.call('GET /v1/price-guide', { query: PLATE });
+
+    expect(guide).toMatchObject({ estimate: expect.any(String), usesMadeUpSales: true });
   });
 
-  test('gives an estimate from made-up sales as soon as it is seeded', async () => {
-    await seedDemoData(marketplace, 1);
+  test('has completed orders, none of which counts as a real sale', async () => {
+    const { db } = demoMarketplace;
+    const orders = await db
+      .selectFrom('orders')
+      .select('id')
+      .where('status', '=', 'completed')
+      .execute();
 
-    expect(await getGuide(PLATE)).toMatchObject({
-      estimate: expect.any(String),
-      usesMadeUpSales: true,
-    });
+    const realSales = (await loadSales(db)).filter(({ isMadeUp }) => !isMadeUp);
+
+    expect(orders).not.toEqual([]);
+    expect(realSales).toEqual([]);
   });
 });

@@ -15,6 +15,7 @@ import {
 const PLATE = createPlate('4754');
 const TRUE_PRICE = getTruePrice(PLATE);
 const SALES = generateSales(150);
+const MODELS = fitModels(SALES);
 
 function getGuide(sales, number = PLATE, today = SALE_DATE) {
   return estimatePrice(fitModels(sales), number, today);
@@ -23,7 +24,7 @@ function getGuide(sales, number = PLATE, today = SALE_DATE) {
 function getEstimateShift(addedSales, number = PLATE) {
   return getRelativeError(
     getGuide([...addedSales, ...SALES], number).estimate,
-    getGuide(SALES, number).estimate,
+    estimatePrice(MODELS, number, SALE_DATE).estimate,
   );
 }
 
@@ -86,10 +87,10 @@ describe('the range', () => {
 
 describe('staged sales', () => {
   describe.each([
-    ['a common plate', PLATE],
-    ['a plate with an unseen code', createPlate('4754', { plateCode: 'Z' })],
-    ['a plate with a rare shape', createPlate('7337')],
-  ])('of %s', (_name, number) => {
+    ['a common plate', PLATE, 0.03],
+    ['a plate with an unseen code', createPlate('4754', { plateCode: 'Z' }), 0.05],
+    ['a plate with a rare shape', createPlate('7337'), 0.1],
+  ])('of %s', (_name, number, maxShift) => {
     test.each([0.001, 0.7, 1.3, 2, 100])(
       'one at %d times the true price barely moves the estimate',
       (priceFactor) => {
@@ -97,7 +98,7 @@ describe('staged sales', () => {
           soldOn: '2027-01-10',
         });
 
-        expect(getEstimateShift([stagedSale], number)).toBeLessThan(0.1);
+        expect(getEstimateShift([stagedSale], number)).toBeLessThan(maxShift);
       },
     );
   });

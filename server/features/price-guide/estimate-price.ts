@@ -4,7 +4,7 @@ import { toMoney, type Money } from '@vanity/core/rules/money';
 import { pickNumber, type VanityNumber } from '@vanity/core/rules/numbers';
 import { RANGE_COVERAGE, type PriceModel } from './fit-models.ts';
 import { getDriftVariance } from './market-drift.ts';
-import { findNeighbours, type Neighbour, type Segment } from './neighbours.ts';
+import { findNeighbours, type FittedSale, type Segment } from './neighbours.ts';
 import { getNumberTraits, type NumberTraits } from './number-traits.ts';
 import { getPriceTerms } from './price-terms.ts';
 import { getQuantile } from './quantile.ts';
@@ -15,9 +15,6 @@ const MIN_SERIES_SALE_COUNT = 5;
 const MIN_DIGIT_COUNT_SALE_COUNT = 5;
 /** The largest uncertainty about the typical log price at which an estimate is given. */
 const MAX_MODEL_VARIANCE = 0.5 ** 2;
-/** The regression counts as this many identical neighbours with a zero residual. */
-const REGRESSION_WEIGHT = 2;
-const MAX_NEIGHBOUR_RESIDUAL = 0.12;
 /** The range's half-width under a normal distribution, and the sale count that it is worth. */
 const PRIOR_RANGE = { score: 1.2816, saleCount: 10 };
 const NO_ESTIMATE = { estimate: null, low: null, high: null };
@@ -32,25 +29,13 @@ function hasEnoughSales({ segments }: PriceModel, traits: NumberTraits): boolean
   );
 }
 
-/** Returns the part of the log price that the regression misses for numbers like this one. */
-function averageResiduals(neighbours: Neighbour[]): number {
-  let weightedSum = 0;
-  let totalWeight = REGRESSION_WEIGHT;
-  for (const { sale, similarity } of neighbours) {
-    const residual = Math.max(
-      -MAX_NEIGHBOUR_RESIDUAL,
-      Math.min(MAX_NEIGHBOUR_RESIDUAL, sale.residual),
-    );
-    weightedSum += similarity * sale.weight * residual;
-    totalWeight += similarity * sale.weight;
-  }
-  return weightedSum / totalWeight;
-}
-
-/** Returns the range's half-width in standard deviations, from the errors on held-out sales. */
-function calibrateRange(model: PriceModel, neighbours: Neighbour[]): number {
+/**
+ * Returns the range's half-width in standard deviations, from the errors on held-out sales. It is
+ * wider where `neighbours` were harder to predict than the rest of the market.
+ */
+function calibrateRange(model: PriceModel, neighbours: FittedSale[]): number {
   const localScore = getQuantile(
-    neighbours.map(({ sale }) => sale.errorScore),
+    neighbours.map(({ errorScore }) => errorScore),
     RANGE_COVERAGE,
   );
   const sampleShare = model.saleCount / (model.saleCount + PRIOR_RANGE.saleCount);
@@ -69,7 +54,7 @@ function applyModel(model: PriceModel, number: VanityNumber, today: string): Pri
   const { regression, saleCount, usesMadeUpSales, priceLevelDate } = model;
   const traits = getNumberTraits(number);
   const neighbours = findNeighbours(model.segments, number, traits);
-  const comparables = neighbours.slice(0, COMPARABLE_COUNT).map(({ sale }) => ({
+  const comparables = neighbours.slice(0, COMPARABLE_COUNT).map((sale) => ({
     number: pickNumber(sale),
     price: sale.price,
     soldOn: sale.soldOn,
@@ -82,8 +67,7 @@ function applyModel(model: PriceModel, number: VanityNumber, today: string): Pri
   if (!hasEnoughSales(model, traits) || modelVariance > MAX_MODEL_VARIANCE)
     return { ...NO_ESTIMATE, ...evidence };
 
-  const logPrice =
-    model.medianLogPrice + multiplyRow(row, regression.coefficients) + averageResiduals(neighbours);
+  const logPrice = model.medianLogPrice + multiplyRow(row, regression.coefficients);
   const variance =
     modelVariance + regression.noiseVariance + getDriftVariance(priceLevelDate, today);
   const halfWidth = calibrateRange(model, neighbours) * Math.sqrt(variance);

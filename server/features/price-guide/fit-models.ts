@@ -42,7 +42,7 @@ function fitModel(type: NumberType, sales: Sale[]): PriceModel | null {
     0.5,
   );
   const driftSteps = findDriftSteps(saleDates, priceLevelDate);
-  const { regression, observations } = fitRobustRegression(
+  const { regression, scoredSamples } = fitRobustRegression(
     selectedSales.map(({ sale, traits }) => ({
       sale,
       traits,
@@ -53,17 +53,10 @@ function fitModel(type: NumberType, sales: Sale[]): PriceModel | null {
       target: getLogPrice(sale) - medianLogPrice,
     })),
   );
-  const fittedSales = observations.map(
-    ({ sample, row, weight, residual, heldOutResidual, heldOutVariance }) => {
-      const variance = heldOutVariance + row.omittedVariance + regression.noiseVariance;
-      const errorScore = Math.abs(heldOutResidual) / Math.sqrt(variance);
-      const ageYears = getElapsedYears(sample.sale.soldOn, priceLevelDate);
-      return {
-        traits: sample.traits,
-        sale: { ...sample.sale, ageYears, weight, residual, errorScore },
-      };
-    },
-  );
+  const fittedSales = scoredSamples.map(({ sample: { sale, traits }, errorScore }) => ({
+    traits,
+    sale: { ...sale, ageYears: getElapsedYears(sale.soldOn, priceLevelDate), errorScore },
+  }));
   return {
     type,
     usesMadeUpSales: selectedSales.some(({ sale }) => sale.isMadeUp),

@@ -1,11 +1,13 @@
 import { Worker } from 'node:worker_threads';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { defineServerState, type Context } from '../../context.ts';
 import { fitModels, type PriceModel } from './fit-models.ts';
-import { loadSales, summarizeSales } from './sales.ts';
+import { getLastReferenceSaleId, loadSales, summarizeSales } from './sales.ts';
 
 interface ModelCache {
-  fit: { checksum: number; models: PriceModel[] } | null;
-  latestRefresh: Promise<unknown>;
+  fit: { checksum: number; lastReferenceSaleId: number; models: PriceModel[] } | null;
+  /** Refreshes run one at a time, so an older fit never replaces a newer one. */
+  enqueueRefresh: LimitFunction;
 }
 
 /** Up to this many sales, a fit costs less than starting a worker thread. */
@@ -13,7 +15,7 @@ const MAX_INLINE_SALE_COUNT = 20;
 
 const getModelCache = defineServerState((): ModelCache => ({
   fit: null,
-  latestRefresh: Promise.resolve(),
+  enqueueRefresh: pLimit(1),
 }));
 
 function fitModelsInWorker(databaseUrl: string): Promise<PriceModel[]> {
@@ -27,27 +29,36 @@ function fitModelsInWorker(databaseUrl: string): Promise<PriceModel[]> {
   });
 }
 
+async function fitStoredSales({ db, settings }: Context, saleCount: number): Promise<PriceModel[]> {
+  if (saleCount <= MAX_INLINE_SALE_COUNT) return fitModels(await loadSales(db));
+  return fitModelsInWorker(settings.databaseUrl);
+}
+
 async function fitModelsIfChanged(context: Context): Promise<PriceModel[]> {
   const cache = getModelCache(context);
+  const lastReferenceSaleId = await getLastReferenceSaleId(context.db);
   const { saleCount, checksum } = await summarizeSales(context.db);
-  if (cache.fit?.checksum === checksum) return cache.fit.models;
   const models =
-    saleCount <= MAX_INLINE_SALE_COUNT
-      ? fitModels(await loadSales(context.db))
-      : await fitModelsInWorker(context.settings.databaseUrl);
-  cache.fit = { checksum, models };
+    cache.fit?.checksum === checksum ? cache.fit.models : await fitStoredSales(context, saleCount);
+  cache.fit = { checksum, lastReferenceSaleId, models };
   return models;
 }
 
-/** Refreshes run one at a time, so an older fit never replaces a newer one. */
 export function refreshModels(context: Context): Promise<PriceModel[]> {
-  const cache = getModelCache(context);
-  const refresh = cache.latestRefresh.then(() => fitModelsIfChanged(context));
-  cache.latestRefresh = Promise.allSettled([refresh]);
-  return refresh;
+  return getModelCache(context).enqueueRefresh(fitModelsIfChanged, context);
 }
 
-/** Waits only for the first fit. During later ones it returns the previous models. */
+/**
+ * Waits for a fit only at startup and after an import, so that the operator sees its effect at once.
+ * Other changes to the sales are left to the refresh job.
+ */
 export async function getModels(context: Context): Promise<PriceModel[]> {
-  return getModelCache(context).fit?.models ?? refreshModels(context);
+  const cache = getModelCache(context);
+  const lastId = await getLastReferenceSaleId(context.db);
+  const findCurrentModels = () =>
+    cache.fit && cache.fit.lastReferenceSaleId >= lastId ? cache.fit.models : null;
+  return (
+    findCurrentModels() ??
+    cache.enqueueRefresh(() => findCurrentModels() ?? fitModelsIfChanged(context))
+  );
 }

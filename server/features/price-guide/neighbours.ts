@@ -2,12 +2,8 @@ import type { VanityNumber } from '@vanity/core/rules/numbers';
 import type { NumberTraits } from './number-traits.ts';
 import type { Sale } from './sales.ts';
 
-interface FittedSale extends Sale {
+export interface FittedSale extends Sale {
   ageYears: number;
-  /** From 1 for a typical price to 0 for an outlier. */
-  weight: number;
-  /** The part of the log price that the regression does not explain. */
-  residual: number;
   /** The absolute error of predicting this sale from the others, in standard deviations. */
   errorScore: number;
 }
@@ -21,16 +17,9 @@ export interface Segment {
   shapeScores: Float32Array;
 }
 
-export interface Neighbour {
-  sale: FittedSale;
-  /** 1 for the same number sold today, falling towards 0. */
-  similarity: number;
-}
-
 const NEIGHBOUR_COUNT = 24;
 /** In the unit of the squared distance between shape scores. */
 const DISTANCES = { series: 24, perDigit: 40, code: 2, value: 2, perYear: 2 };
-const SIMILARITY_SCALE = 8;
 
 export function groupIntoSegments(sales: { sale: FittedSale; traits: NumberTraits }[]): Segment[] {
   const salesBySeries = Map.groupBy(sales, ({ traits }) => traits.series);
@@ -66,7 +55,7 @@ export function findNeighbours(
   segments: Segment[],
   number: VanityNumber,
   traits: NumberTraits,
-): Neighbour[] {
+): FittedSale[] {
   const rankedSegments = segments
     .map((segment) => ({ segment, segmentDistance: getSegmentDistance(segment, traits) }))
     .sort((first, second) => first.segmentDistance - second.segmentDistance);
@@ -88,8 +77,5 @@ export function findNeighbours(
       nearest.splice(NEIGHBOUR_COUNT);
     }
   }
-  return nearest.map(({ sale, distance }) => ({
-    sale,
-    similarity: Math.exp(-distance / SIMILARITY_SCALE),
-  }));
+  return nearest.map(({ sale }) => sale);
 }

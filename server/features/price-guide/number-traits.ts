@@ -10,7 +10,6 @@ export interface NumberTraits {
   digits: string;
   /** The series and the digit count. */
   segment: string;
-  distinctDigitCount: number;
   /** The digit count, the distinct digit count and the length of the longest run. */
   shapeClass: string;
   /** Scaled so that one unit of any score has a similar effect on the price. */
@@ -56,6 +55,7 @@ function calculateShapeScores(number: VanityNumber, digits: string): number[] {
     repeatedBlock: Number(distinctCount > 1 && /^(\d{2,})\d?\1$|(\d{3,})\2/.test(digits)),
     ascending: digits === sortedDigits ? straightScore : 0,
     descending: digits === sortedDigits ? 0 : straightScore,
+    countsFromOne: '1234567'.startsWith(digits) ? 2 * straightScore : 0,
     alternating: Number(patterns.includes('alternating')),
     year: Number(patterns.includes('year')),
     leadingOne: Number(digits.startsWith('1')),
@@ -77,7 +77,6 @@ export function getNumberTraits(number: VanityNumber): NumberTraits {
     series,
     digits,
     segment: `${series}:${digits.length}`,
-    distinctDigitCount,
     shapeClass: `${digits.length}:${distinctDigitCount}:${Math.max(...getRunLengths(digits))}`,
     shapeScores: calculateShapeScores(number, digits),
   };

@@ -1,4 +1,4 @@
-import { CholeskyDecomposition, inverse, Matrix } from 'ml-matrix';
+import { inverse, Matrix } from 'ml-matrix';
 
 /** One feature of a Bayesian linear regression, with the prior variance of its coefficient. */
 export interface Term {
@@ -57,18 +57,14 @@ export function solveRidge(
     for (const { column, value } of row.entries) {
       rightSide.set(column, 0, rightSide.get(column, 0) + precision * value * target);
       for (const other of row.entries) {
-        // This order of multiplication keeps the matrix exactly symmetric, as Cholesky requires.
-        const product = precision * (value * other.value);
+        const product = precision * value * other.value;
         normalMatrix.set(column, other.column, normalMatrix.get(column, other.column) + product);
       }
     }
   }
+  const covariance = inverse(normalMatrix);
   return {
-    coefficients: new CholeskyDecomposition(normalMatrix).solve(rightSide).to1DArray(),
-    /** Costs several times as much as the coefficients. */
-    calculateCovariance: () =>
-      inverse(normalMatrix)
-        .to2DArray()
-        .map((row) => Float64Array.from(row)),
+    coefficients: covariance.mmul(rightSide).to1DArray(),
+    covariance: covariance.to2DArray().map((row) => Float64Array.from(row)),
   };
 }

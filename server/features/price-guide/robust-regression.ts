@@ -14,12 +14,14 @@ interface Sample {
   target: number;
 }
 
-interface Observation {
+interface Observation<Item extends Sample = Sample> {
+  sample: Item;
   row: SparseRow;
-  target: number;
-  precision: number;
   /** From 1 for a typical observation to 0 for an outlier. */
   weight: number;
+}
+
+interface Residuals {
   residual: number;
   /** The residual and the fitted value's variance in a fit without this observation. */
   heldOutResidual: number;
@@ -27,16 +29,16 @@ interface Observation {
 }
 
 /** Bounds the cost of a solve, which is cubic in the column count. */
-const MAX_COLUMN_COUNT = 500;
+const MAX_COLUMN_COUNT = 400;
 const MIN_COLUMN_SUPPORT = 2;
-/** The smallest count whose median is immune to one outlier. */
+/** The smallest count in which one outlier is a minority. */
 const MIN_HEAVY_TAIL_SUPPORT = 3;
 const INITIAL_HEAVY_TAIL_VARIANCE = 0.5 ** 2;
-const HEAVY_TAIL_AGREEMENT = 0.6;
-const ITERATION_COUNT = 10;
-const COVARIANCE_UPDATE_INTERVAL = 3;
+/** A heavy-tailed coefficient smaller than this gets its ordinary prior. */
+const HEAVY_TAIL_THRESHOLD = 0.3;
+const REWEIGHTING_COUNT = 4;
 const PRIOR_NOISE = { variance: 0.2 ** 2, observationCount: 10 };
-const MIN_NOISE_VARIANCE = 0.1 ** 2;
+const MIN_NOISE_VARIANCE = 0.05 ** 2;
 /** Converts a median absolute deviation to the standard deviation of a normal distribution. */
 const MAD_SCALE = 1.4826;
 /** The residual, in standard deviations, at which an observation's weight is one half. */
@@ -67,29 +69,12 @@ function getInitialVariance({ hasHeavyTail, priorVariance }: Term): number {
   return hasHeavyTail ? INITIAL_HEAVY_TAIL_VARIANCE : priorVariance;
 }
 
-/** Widens each heavy-tailed prior to the effect that most of its observations agree on. */
-function estimatePriorVariances(
-  columns: Term[],
-  observations: Observation[],
-  coefficients: number[],
-): number[] {
-  const residualsByColumn = columns.map((): number[] => []);
-  for (const { row, residual } of observations)
-    for (const { column } of row.entries) residualsByColumn[column]?.push(residual);
-  return columns.map(({ hasHeavyTail, priorVariance }, column) => {
-    if (!hasHeavyTail) return priorVariance;
-    const getEffect = (fraction: number) =>
-      (coefficients[column] ?? 0) + getQuantile(residualsByColumn[column] ?? [], fraction);
-    const agreedEffectSize = Math.max(
-      0,
-      getEffect(1 - HEAVY_TAIL_AGREEMENT),
-      -getEffect(HEAVY_TAIL_AGREEMENT),
-    );
-    return Math.max(priorVariance, agreedEffectSize ** 2 - 0.3 ** 2);
-  });
+function estimatePriorVariance({ hasHeavyTail, priorVariance }: Term, coefficient = 0): number {
+  if (!hasHeavyTail) return priorVariance;
+  return Math.max(priorVariance, coefficient ** 2 - HEAVY_TAIL_THRESHOLD ** 2);
 }
 
-function estimateNoiseVariance(observations: Observation[]): number {
+function estimateNoiseVariance(observations: Residuals[]): number {
   // The fitted residual understates the noise by the factor that the held-out one overstates it.
   const squaredErrors = observations.map(
     ({ residual, heldOutResidual }) => residual * heldOutResidual,
@@ -100,65 +85,90 @@ function estimateNoiseVariance(observations: Observation[]): number {
   return Math.max(MIN_NOISE_VARIANCE, variance);
 }
 
-function calculateWeight(observation: Observation, noiseVariance: number): number {
+/** Returns the absolute held-out residual in standard deviations. */
+function getErrorScore(observation: Observation & Residuals, noiseVariance: number): number {
   const { row, heldOutResidual, heldOutVariance } = observation;
-  const ownVariance = noiseVariance + row.omittedVariance;
-  const zScore = heldOutResidual / Math.sqrt(heldOutVariance + ownVariance);
-  const outlierWeight = 1 / (1 + (zScore / OUTLIER_THRESHOLD) ** 4);
+  return (
+    Math.abs(heldOutResidual) / Math.sqrt(heldOutVariance + noiseVariance + row.omittedVariance)
+  );
+}
+
+function getOutlierWeight(observation: Observation & Residuals, noiseVariance: number): number {
+  return 1 / (1 + (getErrorScore(observation, noiseVariance) / OUTLIER_THRESHOLD) ** 4);
+}
+
+/** Returns the outlier weight, lowered until the observation's influence is `MAX_INFLUENCE`. */
+function getBoundedWeight(observation: Observation & Residuals, noiseVariance: number): number {
+  const { row, heldOutResidual, heldOutVariance } = observation;
+  const outlierWeight = getOutlierWeight(observation, noiseVariance);
   // An observation shifts its fitted value by its leverage times its held-out residual.
   const maxLeverage = MAX_INFLUENCE / Math.abs(heldOutResidual);
   if (maxLeverage >= 1) return outlierWeight;
-  return Math.min(
-    outlierWeight,
-    (ownVariance / heldOutVariance) * (maxLeverage / (1 - maxLeverage)),
-  );
+  const varianceRatio = (noiseVariance + row.omittedVariance) / heldOutVariance;
+  return Math.min(outlierWeight, (varianceRatio * maxLeverage) / (1 - maxLeverage));
+}
+
+function fitWeightedRidge<Item extends Sample>(
+  observations: Observation<Item>[],
+  priorVariances: number[],
+  noiseVariance: number,
+) {
+  const equations = observations.map(({ sample, row, weight }) => ({
+    sample,
+    row,
+    weight,
+    target: sample.target,
+    precision: weight / (noiseVariance + row.omittedVariance),
+  }));
+  const { coefficients, covariance } = solveRidge(equations, priorVariances);
+  const fittedObservations = equations.map(({ sample, row, weight, target, precision }) => {
+    const residual = target - multiplyRow(row, coefficients);
+    const heldOutVariance = 1 / (1 / getFittedVariance(row, covariance) - precision);
+    const heldOutResidual = residual * (1 + precision * heldOutVariance);
+    return { sample, row, weight, residual, heldOutResidual, heldOutVariance };
+  });
+  return {
+    coefficients,
+    covariance,
+    noiseVariance: estimateNoiseVariance(fittedObservations),
+    observations: fittedObservations,
+  };
 }
 
 /**
  * Iteratively reweighted ridge regression with bounded influence. Each observation is weighted by
- * how well the others predict it, so it cannot vouch for itself. `samples` must not be empty.
+ * its held-out residual, which its own leverage cannot reduce. `samples` must not be empty.
  */
 export function fitRobustRegression<Item extends Sample>(
   samples: Item[],
-): { regression: Regression; observations: (Observation & { sample: Item })[] } {
+): { regression: Regression; scoredSamples: { sample: Item; errorScore: number }[] } {
   const columns = selectColumns(samples);
   const columnByName = new Map(columns.map(({ name }, column) => [name, column]));
-  const observations = samples.map((sample) => ({
-    sample,
-    row: encodeTerms(columnByName, sample.terms),
-    target: sample.target,
-    precision: 0,
-    weight: 1,
-    residual: 0,
-    heldOutResidual: 0,
-    heldOutVariance: 0,
-  }));
-  let priorVariances = columns.map(getInitialVariance);
-  let noiseVariance = PRIOR_NOISE.variance;
-  let coefficients: number[] = [];
-  let covariance: Float64Array[] = [];
-
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    for (const observation of observations)
-      observation.precision =
-        observation.weight / (noiseVariance + observation.row.omittedVariance);
-    const solution = solveRidge(observations, priorVariances);
-    const updatesCovariance = iteration % COVARIANCE_UPDATE_INTERVAL === 0;
-    coefficients = solution.coefficients;
-    if (updatesCovariance) covariance = solution.calculateCovariance();
-
-    for (const observation of observations) {
-      const { row, target, precision } = observation;
-      if (updatesCovariance)
-        observation.heldOutVariance = 1 / (1 / getFittedVariance(row, covariance) - precision);
-      observation.residual = target - multiplyRow(row, coefficients);
-      observation.heldOutResidual =
-        observation.residual * (1 + precision * observation.heldOutVariance);
-    }
-    noiseVariance = estimateNoiseVariance(observations);
-    priorVariances = estimatePriorVariances(columns, observations, coefficients);
-    for (const observation of observations)
-      observation.weight = calculateWeight(observation, noiseVariance);
+  let fit = fitWeightedRidge(
+    samples.map((sample) => ({ sample, row: encodeTerms(columnByName, sample.terms), weight: 1 })),
+    columns.map(getInitialVariance),
+    PRIOR_NOISE.variance,
+  );
+  for (let iteration = 0; iteration <= REWEIGHTING_COUNT; iteration++) {
+    // Bounding repeatedly would drive the weights of a small, consistent group to zero.
+    const getWeight = iteration === REWEIGHTING_COUNT ? getBoundedWeight : getOutlierWeight;
+    const { observations, coefficients, noiseVariance } = fit;
+    fit = fitWeightedRidge(
+      observations.map((observation) => ({
+        ...observation,
+        weight: getWeight(observation, noiseVariance),
+      })),
+      columns.map((term, column) => estimatePriorVariance(term, coefficients[column])),
+      noiseVariance,
+    );
   }
-  return { regression: { columnByName, coefficients, covariance, noiseVariance }, observations };
+
+  const { observations, ...parameters } = fit;
+  return {
+    regression: { columnByName, ...parameters },
+    scoredSamples: observations.map((observation) => ({
+      sample: observation.sample,
+      errorScore: getErrorScore(observation, parameters.noiseVariance),
+    })),
+  };
 }

@@ -15,6 +15,8 @@ export interface Sale extends VanityNumber {
 /** Bounds the memory of a fit. It applies to each of the two sources. */
 const MAX_LOADED_SALE_COUNT = 200_000;
 
+const ORDER_SALE_DATE = sql<string>`(paid_at AT TIME ZONE 'Asia/Dubai')::date`;
+
 function selectCompletedOrders(db: Kysely<DB>) {
   return db
     .selectFrom('orders')
@@ -24,11 +26,26 @@ function selectCompletedOrders(db: Kysely<DB>) {
     .where('listings.status', '<>', 'hidden');
 }
 
+/** An order that is also stored as a reference sale counts once, as the reference sale. */
 export async function loadSales(db: Kysely<DB>): Promise<Sale[]> {
   const orders = await selectCompletedOrders(db)
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom('referenceSales')
+            .select('referenceSales.id')
+            .whereRef('referenceSales.value', '=', 'listings.value')
+            .whereRef('referenceSales.region', 'is not distinct from', 'listings.region')
+            .whereRef('referenceSales.plateCode', 'is not distinct from', 'listings.plateCode')
+            .whereRef('referenceSales.price', '=', 'orders.amount')
+            .where('referenceSales.soldOn', '=', ORDER_SALE_DATE),
+        ),
+      ),
+    )
     .select(['type', 'value', 'plateCode', 'region', 'amount as price'])
     .select([
-      sql<string>`(paid_at AT TIME ZONE 'Asia/Dubai')::date`.as('soldOn'),
+      ORDER_SALE_DATE.as('soldOn'),
       sql<boolean>`false`.as('isMadeUp'),
       sql<string>`concat(least(buyer_id, orders.seller_id), greatest(buyer_id, orders.seller_id))`.as(
         'accountPair',
@@ -42,10 +59,20 @@ export async function loadSales(db: Kysely<DB>): Promise<Sale[]> {
     .select(['type', 'value', 'plateCode', 'region', 'price', 'soldOn', 'isMadeUp'])
     .select(sql<null>`NULL`.as('accountPair'))
     .orderBy('soldOn', 'desc')
-    .orderBy('id')
+    // Files are often sorted by price, so file order would bias the sample that `selectSales` keeps.
+    .orderBy(sql`hashint8(id)`)
     .limit(MAX_LOADED_SALE_COUNT)
     .execute();
   return [...orders, ...referenceSales];
+}
+
+/** One index lookup, whose result increases with every import that adds a sale. */
+export async function getLastReferenceSaleId(db: Kysely<DB>): Promise<number> {
+  const { lastId } = await db
+    .selectFrom('referenceSales')
+    .select(sql<number>`coalesce(max(id), 0)`.as('lastId'))
+    .executeTakeFirstOrThrow();
+  return lastId;
 }
 
 /** `checksum` changes whenever a sale is added, corrected or removed. */
