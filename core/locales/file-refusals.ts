@@ -67,8 +67,8 @@ export const fileRefusalTexts = {
     ar: 'العمودان {{firstColumn, integer}} و{{secondColumn, integer}} يُقرآن للحقل نفسه. تجاهل أحدهما أو غيّر عنوانه.',
   },
   too_many_cells: {
-    en: 'This row has more cells than the header. Put quotation marks around any value with a comma in it.',
-    ar: 'خلايا هذا الصف أكثر من عناوين الأعمدة. ضع كل قيمة فيها فاصلة بين علامتي اقتباس.',
+    en: 'This row has more cells than the header. Write amounts without commas, and put quotation marks around any text with a comma in it.',
+    ar: 'خلايا هذا الصف أكثر من عناوين الأعمدة. اكتب المبالغ من دون فواصل، وضع كل نص فيه فاصلة بين علامتي اقتباس.',
   },
   split_amount: {
     en: '{{text, ltr}} may be one amount or two cells. Write the amount without a comma, or save the file as “Excel Workbook (.xlsx)”.',

@@ -247,6 +247,14 @@ describe('the report of refused rows', () => {
     expect(await listOwnListings(dealer)).toEqual([]);
   });
 
+  test('omits the cells of a row whose price was split', async () => {
+    const request = { body: toUpload(`${HEADER}\nAjman,G,1,215,000`) };
+
+    const { rows } = await downloadWorkbook(dealer, 'POST /v1/imports/report', request);
+
+    expect(rows).toEqual([{ Line: '2', Cause: expect.stringContaining('more cells') }]);
+  });
+
   test('is in the caller’s language', async () => {
     const request = { body: { text: CSV }, query: { publish: true } };
 

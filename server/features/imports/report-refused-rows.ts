@@ -24,8 +24,10 @@ export async function reportRefusedRows(
       ...fileColumns,
       { name: 'cause', format: 'text' },
     ],
-    rows: results.flatMap(({ line, error }, index) =>
-      error ? [{ ...table.rows[index]?.cells, line, cause: error.message }] : [],
-    ),
+    rows: table.rows.flatMap(({ line, cells, refusal }, index) => {
+      const cause = results[index]?.error?.message;
+      // Cells that may be in the wrong columns would import from the report without a refusal.
+      return cause ? [{ ...(refusal ? {} : cells), line, cause }] : [];
+    }),
   });
 }
