@@ -51,7 +51,8 @@ test.each(seeds)(
   timeoutMs,
 );
 
-test('the seeds reach every outcome that is expected for their total step count', () => {
+// This waits for the seeds even when `--sequence.concurrent` overlaps them.
+test('the seeds reach every outcome expected of their step count', { concurrent: false }, () => {
   const expectedOutcomes = OUTCOME_GROUPS.filter(
     ({ minStepCount }) => seeds.length * stepCount >= minStepCount,
   ).flatMap(({ outcomes }) => outcomes);
