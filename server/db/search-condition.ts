@@ -47,7 +47,7 @@ function buildMaskConditions(mask: string): Condition[] {
   ];
 }
 
-function buildNumericCodeCondition({ numericCodePlate: plate }: DigitsTerm): Condition {
+export function buildNumericCodeCondition({ numericCodePlate: plate }: DigitsTerm): Condition {
   return plate
     ? sql`(value = ${plate.value} AND plate_code IS NOT DISTINCT FROM ${plate.plateCode})`
     : sql`false`;

@@ -16,7 +16,9 @@ type Edge = keyof typeof EDGE_DEPTHS;
 const MAX_PAIR_DISTANCE = 4;
 const MAX_AFFIX_LENGTH = 4;
 const NGRAM_LENGTH = 3;
-const MIN_SHAPE_LENGTH = 4;
+/** Further n-grams of a search would read index entries and exclude almost no row. */
+const MAX_SEARCH_NGRAM_COUNT = 5;
+const MIN_SHAPE_LENGTH = 3;
 const MASK_LETTER_COUNT = 3;
 
 /** Returns the characters next to `edge`, outermost first. */
@@ -131,41 +133,42 @@ function getMaskFeatures(mask: string): string[] {
     getNgrams(digits, Math.min(digits.length, NGRAM_LENGTH)),
   );
   // Phone numbers share their first digits, so the features near the end are the rarer ones.
+  const lastNgrams = ngrams.slice(-MAX_SEARCH_NGRAM_COUNT).reverse();
   return [
-    ...[...getLongRuns(withoutAffixes), ...ngrams.reverse()].map((digits) => `contains:${digits}`),
+    ...[...getLongRuns(withoutAffixes), ...lastNgrams].map((digits) => `contains:${digits}`),
     ...getMaskEdgeFeatures(mask, 'end'),
     ...getMaskEdgeFeatures(mask, 'start'),
   ];
 }
 
-function getTermFeatureSets(term: SearchText['term'], isPlateSearch: boolean): string[][] {
-  if (!term) return [[]];
-  if (term.kind === 'mask') {
-    if (term.mask.includes('*')) return [getMaskFeatures(term.mask)];
-    const digitCount = isPlateSearch ? term.mask.length : null;
-    return [[...getMaskFeatures(`*${term.mask}`), ...getFilterFeatures({ digitCount })]];
-  }
-  const plate = term.numericCodePlate;
-  const substringFeatures = getMaskFeatures(`*${term.digits}*`);
-  if (!plate) return [substringFeatures];
-  const plateFilters = { plateCode: plate.plateCode, digitCount: plate.value.length };
-  return [
-    substringFeatures,
-    [...getMaskFeatures(`*${plate.value}*`), ...getFilterFeatures(plateFilters)],
-  ];
+function getTermFeatures(term: SearchText['term'], isPlate: boolean): string[] {
+  if (!term) return [];
+  if (term.kind === 'digits') return getMaskFeatures(`*${term.digits}*`);
+  if (term.mask.includes('*')) return getMaskFeatures(term.mask);
+  const digitCount = isPlate ? term.mask.length : null;
+  return [...getMaskFeatures(`*${term.mask}`), ...getFilterFeatures({ digitCount })];
 }
 
-/** Every match of the search has all the features of at least one of the returned sets. */
-export function getSearchFeatureSets(query: SearchQuery, text: SearchText): string[][] {
-  const filterFeatures = [
+export function matchesOnlyPlates(query: SearchQuery, text: SearchText): boolean {
+  const plateFilter = query.region ?? query.plateCode ?? text.region ?? text.plateCode;
+  return query.type === 'plate' || plateFilter !== null;
+}
+
+/**
+ * Returns the features that every match has, or every matching plate if `isPlate` is true.
+ * The term's `numericCodePlate` may lack them.
+ */
+export function getSearchFeatures(
+  query: SearchQuery,
+  text: SearchText,
+  isPlate: boolean,
+): string[] {
+  const features = new Set([
+    ...getTermFeatures(text.term, isPlate),
     ...getFilterFeatures(text),
     ...getFilterFeatures(query),
     ...(query.prefix ? getMaskFeatures(`${query.prefix}*`) : []),
     ...(query.sort === 'ending_soon' ? getFilterFeatures({ saleMode: 'auction' }) : []),
-  ];
-  const plateFilter = query.region ?? query.plateCode ?? text.region ?? text.plateCode;
-  const isPlateSearch = query.type === 'plate' || plateFilter !== null;
-  return getTermFeatureSets(text.term, isPlateSearch).map((termFeatures) => [
-    ...new Set([...termFeatures, ...filterFeatures]),
   ]);
+  return [...features];
 }

@@ -32,9 +32,9 @@ function fetchRows(context: Context, request: PageRequest, plan: Plan): Promise<
     .execute();
 }
 
-async function findRows(context: Context, request: PageRequest): Promise<ListingRow[]> {
-  const rows = await fetchRows(context, request, planCommonMatches(request));
-  return rows.length > 0 ? rows : fetchRows(context, request, planRareMatches(request));
+function findRows(context: Context, request: PageRequest): Promise<ListingRow[]> {
+  const plan: Plan = sql`coalesce(${planCommonMatches(request)}, ${planRareMatches(request)})`;
+  return fetchRows(context, request, plan);
 }
 
 async function findPage(

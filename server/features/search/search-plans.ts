@@ -1,9 +1,12 @@
 import type { SearchQuery } from '@vanity/core/rules/search';
 import type { SearchText } from '@vanity/core/rules/search-text';
 import { sql, type RawBuilder } from 'kysely';
-import { joinConditions, type Condition } from '../../db/search-condition.ts';
-import { getSearchFeatureSets } from '../../db/search-features.ts';
-import { getPriceBands, hashFeatures } from '../../db/search-tokens.ts';
+import {
+  buildNumericCodeCondition,
+  joinConditions,
+  type Condition,
+} from '../../db/search-condition.ts';
+import { getTokenBands, type TokenBand } from '../../db/search-tokens.ts';
 import type { SortOrder } from './sort-orders.ts';
 
 // A plan is an SQL expression for the ids of one page, or NULL if it exceeds its row budget.
@@ -22,11 +25,16 @@ export interface PageRequest {
 
 export type Plan = RawBuilder<string[] | null>;
 
-// Budgets are multiples of `rowCount`. A table row costs about as much as 15 index entries.
-const SORT_SCAN_BUDGET = 750;
+// Budgets are multiples of `rowCount`. A table row costs about as much as 25 index entries.
+const SORT_SCAN_BUDGET = 500;
 const TOKEN_SCAN_BUDGET = 50;
+/** Lower, because the sort scan that follows it covers only one price band. */
+const BAND_TOKEN_SCAN_BUDGET = 15;
 /** A sort scan starts only if this share of its budget finds the same share of the page. */
-const SORT_SAMPLE_SHARE = 0.1;
+const SORT_SAMPLE_SHARE = 0.125;
+
+/** The columns that a search condition reads. Each sort index includes them. */
+const FILTER_COLUMNS = sql`type, sale_mode, owner_verified, value, shown_price, patterns, plate_code, region`;
 
 function buildOrderBy({ order }: PageRequest): RawBuilder<unknown> {
   return order.direction === 'asc' ? sql`sort_key, id` : sql`sort_key DESC, id DESC`;
@@ -55,8 +63,7 @@ function getPriceRange({ query, after }: PageRequest): Pick<SearchQuery, 'minPri
 function scanSortIndex(request: PageRequest, bounds: Condition[], entryCount: number | null): Plan {
   return sql`ARRAY(
     SELECT id FROM (
-      SELECT id, ${sql.ref(request.order.column)} AS sort_key,
-        type, sale_mode, owner_verified, value, shown_price, patterns, plate_code, region
+      SELECT id, ${sql.ref(request.order.column)} AS sort_key, ${FILTER_COLUMNS}
       FROM listings WHERE ${joinConditions([buildRangeCondition(request), ...bounds])}
       ORDER BY ${buildOrderBy(request)} LIMIT ${entryCount} OFFSET 0
     ) AS entries
@@ -67,7 +74,10 @@ function scanSortIndex(request: PageRequest, bounds: Condition[], entryCount: nu
 function selectMatches(request: PageRequest, indexCondition: Condition): RawBuilder<unknown> {
   return sql`
     SELECT id, ${sql.ref(request.order.column)} AS sort_key
-    FROM (SELECT * FROM listings WHERE ${indexCondition} OFFSET 0) AS candidates
+    FROM (
+      SELECT id, search_status, listed_at, ends_at, ${FILTER_COLUMNS}
+      FROM listings WHERE ${indexCondition} OFFSET 0
+    ) AS candidates
     WHERE ${buildRangeCondition(request)} AND ${request.condition}`;
 }
 
@@ -77,37 +87,34 @@ function selectFirstIds(request: PageRequest, matches: RawBuilder<unknown>): Pla
     ORDER BY ${buildOrderBy(request)} LIMIT ${request.rowCount})`;
 }
 
-/** Reads the matches in `partitions` through the GIN index. Fast when matches are rare. */
-function scanTokenIndex(request: PageRequest, partitions: RawBuilder<number[]>): Plan {
-  const tokenConditions = getSearchFeatureSets(request.query, request.text).map((features) => {
-    const tokens = hashFeatures(features).map((hash) => sql`token_partition + ${hash}`);
-    return sql`search_tokens @> ARRAY[${sql.join(tokens)}]`;
-  });
-  const matches = selectMatches(request, sql`${sql.join(tokenConditions, sql` OR `)}`);
-  const budget = request.rowCount * TOKEN_SCAN_BUDGET;
+/** Reads the matches through the GIN index, with one probe for each of `tokenSets`. */
+function scanTokenIndex(
+  request: PageRequest,
+  tokenSets: RawBuilder<string[]>,
+  budget: number,
+): Plan {
+  const matches = selectMatches(request, sql`search_tokens @> token_set::int[]`);
+  const maxRowCount = request.rowCount * budget;
   return sql`(
     WITH found AS (
-      SELECT id, sort_key FROM unnest(${partitions}) AS token_partition, LATERAL (${matches}) AS matches
-      LIMIT ${budget}
+      SELECT id, sort_key FROM unnest(${tokenSets}) AS token_set, LATERAL (${matches}) AS matches
+      LIMIT ${maxRowCount}
     )
-    SELECT ${selectFirstIds(request, sql`TABLE found`)} FROM found HAVING count(*) < ${budget})`;
+    SELECT ${selectFirstIds(request, sql`TABLE found`)} FROM found HAVING count(*) < ${maxRowCount})`;
 }
 
 /**
  * Price depends on the digits, so matches can be rare in one price band and common in the next.
  * Each band therefore chooses its own scan. Bands are read in order until the page is full.
  */
-function scanBandByBand(request: PageRequest, bands: ReturnType<typeof getPriceBands>): Plan {
+function scanBandByBand(request: PageRequest, bands: TokenBand[]): Plan {
   const orderedBands = request.order.direction === 'asc' ? bands : bands.toReversed();
-  const tokenScan = scanTokenIndex(request, sql`ARRAY[band.partition]`);
+  const tokenScan = scanTokenIndex(request, sql`band."tokenSets"`, BAND_TOKEN_SCAN_BUDGET);
   const sortScan = scanSortIndex(request, [sql`shown_price BETWEEN band.low AND band.high`], null);
   return sql`ARRAY(
     SELECT unnest(coalesce(${tokenScan}, ${sortScan}))
-    FROM unnest(
-      ${orderedBands.map((band) => band.partition)}::int[],
-      ${orderedBands.map((band) => band.minPrice)}::numeric[],
-      ${orderedBands.map((band) => band.maxPrice)}::numeric[]
-    ) AS band (partition, low, high)
+    FROM json_to_recordset(${JSON.stringify(orderedBands)})
+      AS band (low numeric, high numeric, "tokenSets" text[])
     LIMIT ${request.rowCount})`;
 }
 
@@ -133,10 +140,22 @@ export function planLookup(request: PageRequest, indexCondition: Condition): Pla
 
 /** Returns the page's ids, and possibly those of some later matches. Never NULL. */
 export function planRareMatches(request: PageRequest): Plan {
-  const bands = getPriceBands(request.query.status ?? 'active', getPriceRange(request));
-  const untokenized = planLookup(request, sql`search_tokens IS NULL AND search_status IS NOT NULL`);
-  if (request.order.column === 'shownPrice')
-    return sql`(${scanBandByBand(request, bands)} || ${untokenized})`;
-  const tokenScan = scanTokenIndex(request, sql`${bands.map((band) => band.partition)}::int[]`);
-  return sql`(coalesce(${tokenScan}, ${scanSortIndex(request, [], null)}) || ${untokenized})`;
+  const { query, text, order } = request;
+  const isUntokenized: Condition = sql`search_tokens IS NULL AND search_status IS NOT NULL`;
+  // The token scan misses these rows.
+  const otherMatches = planLookup(
+    request,
+    text.term?.kind === 'digits'
+      ? sql`${isUntokenized} OR ${buildNumericCodeCondition(text.term)}`
+      : isUntokenized,
+  );
+  const bands = getTokenBands({ ...query, ...getPriceRange(request) }, text);
+  if (order.column === 'shownPrice')
+    return sql`(${scanBandByBand(request, bands)} || ${otherMatches})`;
+  const tokenScan = scanTokenIndex(
+    request,
+    sql`${bands.flatMap((band) => band.tokenSets)}::text[]`,
+    TOKEN_SCAN_BUDGET,
+  );
+  return sql`(coalesce(${tokenScan}, ${scanSortIndex(request, [], null)}) || ${otherMatches})`;
 }
