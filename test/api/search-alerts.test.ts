@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@vanity/core/rules/time';
+import { JOB_BATCH_SIZE } from '@vanity/server/steps/batches';
 import * as fc from 'fast-check';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { placeBid } from '../support/marketplace.ts';
@@ -138,6 +139,48 @@ test('matches published in one burst share one alert, across job runs', async ()
   await Promise.all([publishListing(), publishListing()]);
   await marketplace.runDueJobs();
   await publishListing();
+
+  expect(await listAlertsAfter(0)).toMatchObject([{ body: '3 numbers match a search you saved.' }]);
+});
+
+function importPlates(plateCode, rowCount, publish) {
+  const rows = Array.from(
+    { length: rowCount },
+    (_, index) => `Ajman,${plateCode},${index + 1},9000`,
+  );
+  const text = ['emirate,code,number,price', ...rows].join('\n');
+  return seller.call('POST /v1/imports/text', { query: { publish }, body: { text } });
+}
+
+function applyBulkAction({ rows }, body) {
+  const listingIds = rows.map(({ listing }) => listing.id);
+  return seller.call('POST /v1/me/listings/bulk', { body: { ...body, listingIds } });
+}
+
+test('an import that spans several job batches sends one alert', async () => {
+  await saveSearch({ q: 'Ajman B' });
+
+  await importPlates('B', JOB_BATCH_SIZE + 1, true);
+
+  expect(await listAlertsAfter(0)).toMatchObject([
+    { body: `${JOB_BATCH_SIZE + 1} numbers match a search you saved.` },
+  ]);
+});
+
+test('a bulk publication sends one alert', async () => {
+  await saveSearch({ q: 'Ajman C' });
+  const drafts = await importPlates('C', 3, false);
+
+  await applyBulkAction(drafts, { action: 'publish' });
+
+  expect(await listAlertsAfter(0)).toMatchObject([{ body: '3 numbers match a search you saved.' }]);
+});
+
+test('a bulk reprice into the price range sends one alert', async () => {
+  await saveSearch({ q: 'Ajman D', maxPrice: '5000' });
+  const listings = await importPlates('D', 3, true);
+
+  await applyBulkAction(listings, { action: 'reprice', percent: '-50' });
 
   expect(await listAlertsAfter(0)).toMatchObject([{ body: '3 numbers match a search you saved.' }]);
 });

@@ -9,6 +9,7 @@ import { SORT_ORDERS } from '@vanity/server/features/search/sort-orders';
 import { updateListings } from '@vanity/server/steps/listing-writes';
 import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { placeBid } from '../support/marketplace.ts';
 import {
   insertGeneratedListings,
   scanListings,
@@ -20,11 +21,23 @@ import { setUpMarketplace } from '../support/set-up-marketplace.ts';
 const marketplace = setUpMarketplace();
 let listings;
 
-function updateEveryNthListing(candidates, interval, changes) {
-  const updates = candidates
-    .filter((_, index) => index % interval === 0)
-    .map((listing) => ({ listing, changes }));
+const pickEveryNth = (items, interval) => items.filter((_, index) => index % interval === 0);
+
+function updateEveryNthListing(interval, changes) {
+  const updates = pickEveryNth(listings, interval).map((listing) => ({ listing, changes }));
   return runTransaction(marketplace.context, (tx) => updateListings(tx, updates));
+}
+
+async function bidOnEveryNthAuction(interval, amount) {
+  const bidder = await marketplace.createUser();
+  const auctions = listings.filter(
+    ({ status, startBid }) => status === 'active' && startBid && Number(startBid) < Number(amount),
+  );
+  await Promise.all(
+    pickEveryNth(auctions, interval).map(async (auction) => {
+      auction.highBid = (await placeBid(bidder, auction, amount)).highBid;
+    }),
+  );
 }
 
 beforeAll(async () => {
@@ -34,14 +47,13 @@ beforeAll(async () => {
   listings = await insertGeneratedListings(marketplace, seller, 2000, ({ type, value }) =>
     addDuration(now, -(type === 'plate' ? DAY_MS : 0) - (Number(value) % 97)),
   );
-  const auctions = listings.filter(({ saleMode }) => saleMode === 'auction');
-  await updateEveryNthListing(listings, 5, { status: 'sold' });
-  await updateEveryNthListing(listings, 17, { status: 'expired' });
-  await updateEveryNthListing(listings, 19, { status: 'hidden' });
+  await updateEveryNthListing(5, { status: 'sold' });
+  await updateEveryNthListing(17, { status: 'expired' });
+  await updateEveryNthListing(19, { status: 'hidden' });
   // The first group of auctions gets its tokens back, and the second stays without.
-  await updateEveryNthListing(auctions, 3, { highBid: '8000.00' });
+  await bidOnEveryNthAuction(5, '8000.00');
   await marketplace.advanceClock(2 * MINUTE_MS);
-  await updateEveryNthListing(auctions, 7, { highBid: '70000.50' });
+  await bidOnEveryNthAuction(7, '70000.50');
 });
 
 async function fetchAllIds(query) {
