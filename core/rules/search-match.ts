@@ -41,7 +41,11 @@ function matchesTerm({ type, value, plateCode }: VanityNumber, term: SearchText[
   if (!term) return true;
   if (term.kind === 'mask') {
     const coversWholeNumber = type === 'plate' || term.mask.includes('*');
-    return matchesWholeMask(coversWholeNumber ? term.mask : `*${term.mask}`, value, '');
+    return matchesWholeMask(
+      term.mask,
+      coversWholeNumber ? value : value.slice(-term.mask.length),
+      '',
+    );
   }
   const plate = term.numericCodePlate;
   return value.includes(term.digits) || (plate?.plateCode === plateCode && plate.value === value);

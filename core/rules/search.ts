@@ -46,10 +46,3 @@ export function expandMaskLetters(mask: string, availableDigits = '0123456789'):
       expandMaskLetters(mask.replaceAll(letter, digit), availableDigits.replace(digit, '')),
     );
 }
-
-/** Returns a regular expression source that means the same in JavaScript and in PostgreSQL. */
-export function buildMaskPattern(mask: string, isPlate: boolean): string {
-  const alternatives = expandMaskLetters(mask).join('|').replaceAll('?', '.').replaceAll('*', '.*');
-  const coversWholeNumber = isPlate || mask.includes('*');
-  return `${coversWholeNumber ? '^' : ''}(?:${alternatives})$`;
-}
