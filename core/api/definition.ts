@@ -6,7 +6,7 @@ import { REGIONS } from '../rules/regions.ts';
 import { compactTypedText, countCharacters } from '../rules/typed-text.ts';
 
 /** `active` means signed in and not suspended. */
-export type AccessLevel = 'public' | 'signed_in' | 'active' | 'moderator';
+type AccessLevel = 'public' | 'signed_in' | 'active' | 'moderator';
 
 export type RouteRateLimitName =
   'signUp' | 'signIn' | 'codeRequest' | 'message' | 'report' | 'upload' | 'search';
@@ -92,7 +92,7 @@ export const bankReferenceInput = z
   .overwrite((text) => compactTypedText(text).toUpperCase())
   .pipe(defineRequiredText(MAX_BANK_REFERENCE_LENGTH));
 export const booleanParameter = z.union([z.boolean(), z.stringbool()]);
-export const limitParameter = z.coerce
+const limitParameter = z.coerce
   .number<number>()
   .int()
   .min(1)
