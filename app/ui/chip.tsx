@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
+import { Selectable } from './selectable.tsx';
 import { Text } from './text.tsx';
 import { SCREEN_PADDING, TOUCH_TARGET, usePalette } from './theme.ts';
 
@@ -30,14 +30,14 @@ export function Chip({
   const palette = usePalette();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <TouchableRipple
+    <Selectable
       role={role}
       aria-label={accessibleLabel}
       aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       borderless
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.chip,
         {
@@ -58,7 +58,7 @@ export function Chip({
         ) : null}
         {icon && <Icon name={icon} size={16} color={color} />}
       </>
-    </TouchableRipple>
+    </Selectable>
   );
 }
 

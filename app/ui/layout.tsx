@@ -16,18 +16,19 @@ export function Column({ gap = GAP, fills, style, ...props }: StackProps) {
 
 export function Row({
   gap = 8,
+  lineGap = gap,
   fills,
   wraps,
   spreads,
   style,
   ...props
-}: StackProps & { wraps?: boolean; spreads?: boolean }) {
+}: StackProps & { wraps?: boolean; spreads?: boolean; lineGap?: number }) {
   return (
     <View
       {...props}
       style={[
         styles.row,
-        { gap },
+        { columnGap: gap, rowGap: lineGap },
         fills && styles.filling,
         wraps && styles.wrapping,
         spreads && styles.spreading,

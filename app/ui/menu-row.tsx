@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Switch, TouchableRipple } from 'react-native-paper';
+import { Switch } from 'react-native-paper';
 import { Icon, type IconName } from './icon.tsx';
 import { Card, Column, Row } from './layout.tsx';
+import { Selectable } from './selectable.tsx';
 import { Text } from './text.tsx';
 import type { ReactNode } from 'react';
 
@@ -34,11 +35,7 @@ interface MenuRowProps {
 export function MenuRow({ label, onPress, detail, icon, isSelected }: MenuRowProps) {
   const isOption = isSelected !== undefined;
   return (
-    <TouchableRipple
-      role={isOption ? 'radio' : 'button'}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-    >
+    <Selectable role={isOption ? 'radio' : 'button'} aria-checked={isSelected} onPress={onPress}>
       <Row gap={12} style={styles.row}>
         {icon && <Icon name={icon} color="accent" />}
         <RowLabel label={label} detail={detail} />
@@ -51,7 +48,7 @@ export function MenuRow({ label, onPress, detail, icon, isSelected }: MenuRowPro
           <Icon name="forward" size={18} color="quiet" />
         )}
       </Row>
-    </TouchableRipple>
+    </Selectable>
   );
 }
 

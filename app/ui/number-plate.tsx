@@ -1,6 +1,6 @@
 import { drawNumber, DRAWING_HEIGHT, DRAWING_WIDTH, type Shape } from '@vanity/core/number-drawing';
 import type { VanityNumber } from '@vanity/core/rules/numbers';
-import { memo, useState } from 'react';
+import { type ComponentRef, memo, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTranslator } from '../state/preferences.ts';
 import { DirectionView } from './direction.tsx';
@@ -71,9 +71,13 @@ const Drawing = memo(function Drawing({ width, ...number }: VanityNumber & { wid
 export function NumberPlate({ number, width }: { number: VanityNumber; width?: number }) {
   const { describeNumber } = useTranslator();
   const [measuredWidth, setMeasuredWidth] = useState(0);
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  // `onLayout` reports only after the first paint, which would show an empty frame.
+  useLayoutEffect(() => setMeasuredWidth(frame.current?.offsetWidth ?? 0), []);
   const drawnWidth = width ?? measuredWidth;
   return (
     <View
+      ref={frame}
       accessible
       role="img"
       aria-label={describeNumber(number)}

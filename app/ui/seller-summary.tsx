@@ -38,7 +38,7 @@ export function SellerSummary({
         <Text variant="strong" numberOfLines={2}>
           {name}
         </Text>
-        <Row wraps gap={0} style={styles.facts}>
+        <Row wraps gap={10} lineGap={0}>
           {profile.ratingCount > 0 && (
             <Row gap={4}>
               <Icon name="star" size={14} color="accent" isFilled />
@@ -65,5 +65,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  facts: { columnGap: 10 },
 });

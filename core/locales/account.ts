@@ -54,7 +54,7 @@ export const accountTexts = {
   privacyPolicy: { en: 'Privacy policy', ar: 'سياسة الخصوصية' },
   profile: { en: 'Profile', ar: 'الملف الشخصي' },
   deletedAccount: { en: 'Deleted account', ar: 'حساب محذوف' },
-  memberSince: { en: 'Member since {{time, date}}', ar: 'عضو منذ {{time, date}}' },
+  memberSince: { en: 'Member since {{time, year}}', ar: 'عضو منذ {{time, year}}' },
   ratingCount: {
     en: { one: '1 rating', other: '{{count, integer}} ratings' },
     ar: {

@@ -18,7 +18,7 @@ export function BidRow({
   const isOwn = bid.bidderNumber === ownBidderNumber;
   return (
     <Row testID="bid-row">
-      <Row fills wraps gap={0} style={{ columnGap: 8 }}>
+      <Row fills wraps lineGap={0}>
         <Text variant={isOwn ? 'strong' : 'body'}>
           {isOwn ? translate('common.you') : translate('number.bidderAlias', bid)}
         </Text>

@@ -4,7 +4,6 @@ import { ANTI_SNIPING_EXTENSION_MS, ANTI_SNIPING_WINDOW_MS } from '@vanity/core/
 import { checkIsAvailable, getShownPrice } from '@vanity/core/rules/listings';
 import { addDuration, MINUTE_MS, type Timestamp } from '@vanity/core/rules/time';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useTranslator } from '../../state/preferences.ts';
 import { useServerNowUntil } from '../../state/server-time.ts';
 import { Card, Column, Row } from '../../ui/layout.tsx';
@@ -77,7 +76,7 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
   const bidLabel = translate(listing.highBid ? 'auction.highestBid' : 'sell.startBid');
   return (
     <Card>
-      <Row spreads wraps gap={0} style={styles.figures}>
+      <Row spreads wraps gap={12} lineGap={0}>
         <Column gap={0}>
           <Text variant="caption">
             {listing.saleMode === 'fixed' ? translate('sell.price') : bidLabel}
@@ -106,5 +105,3 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ figures: { columnGap: 12 } });

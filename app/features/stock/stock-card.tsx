@@ -1,7 +1,6 @@
 import type { Listing } from '@vanity/core/api/listings';
 import { getShownPrice } from '@vanity/core/rules/listings';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useTranslator } from '../../state/preferences.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -10,6 +9,7 @@ import { ListingStatusTag } from '../../ui/listing-card.tsx';
 import { Tag } from '../../ui/notice.tsx';
 import { NumberPlate } from '../../ui/number-plate.tsx';
 import { PatternTags } from '../../ui/number-stage.tsx';
+import { Selectable } from '../../ui/selectable.tsx';
 import { EditListingButton, SellerActions } from '../../ui/seller-actions.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Countdown } from '../../ui/time.tsx';
@@ -26,7 +26,7 @@ export function StockCard({ listing, selection }: Props) {
   const price = getShownPrice(listing);
   return (
     <Card gap={0} testID="stock-card" style={styles.card}>
-      <TouchableRipple
+      <Selectable
         role={selection ? 'checkbox' : 'button'}
         aria-checked={selection?.isSelected}
         onPress={selection?.toggle ?? (() => navigation.navigate('Listing', { id: listing.id }))}
@@ -72,7 +72,7 @@ export function StockCard({ listing, selection }: Props) {
               listing.endsAt !== null && <Countdown endsAt={listing.endsAt} variant="label" />}
           </Row>
         </Column>
-      </TouchableRipple>
+      </Selectable>
       {!selection && (
         <SellerActions key={listing.id} kind="link" listing={listing}>
           <EditListingButton kind="link" listing={listing} />
