@@ -5,14 +5,10 @@ interface Toast {
   onOpen?: () => void;
 }
 
-export const toastState = proxy<{ toast: Toast | null; shownCount: number }>({
-  toast: null,
-  shownCount: 0,
-});
+export const toastState = proxy<{ toast: Toast | null }>({ toast: null });
 
 export function showToast(text: string, onOpen?: () => void): void {
   toastState.toast = ref({ text, onOpen });
-  toastState.shownCount++;
 }
 
 export function hideToast(): void {

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Badge, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import type { ActionState } from '../api/use-action.ts';
 import { useIsReadOnly } from '../state/connection.ts';
+import { CountBadge } from './count-badge.tsx';
 import { Icon, type IconName } from './icon.tsx';
 import { Text } from './text.tsx';
 import { CONTROL_RADIUS, TOUCH_TARGET, usePalette, type ColorName } from './theme.ts';
@@ -56,7 +57,7 @@ export function Button({
     >
       <>
         {isBusy ? (
-          <ActivityIndicator aria-hidden size={18} color={palette[color]} />
+          <ActivityIndicator aria-hidden color={palette[color]} />
         ) : (
           icon && <Icon name={icon} size={18} color={color} />
         )}
@@ -111,11 +112,7 @@ export function IconButton({
       >
         <Icon name={icon} size={size} color={color} isFilled={isFilled} />
       </TouchableRipple>
-      {badge ? (
-        <Badge aria-hidden size={18} style={styles.badge}>
-          {badge}
-        </Badge>
-      ) : null}
+      {badge ? <CountBadge aria-hidden text={badge} style={styles.badge} /> : null}
     </View>
   );
 }

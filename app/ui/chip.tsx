@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Selectable } from './selectable.tsx';
 import { Text } from './text.tsx';
-import { SCREEN_PADDING, TOUCH_TARGET, usePalette } from './theme.ts';
+import { READING_WIDTH, SCREEN_PADDING, TOUCH_TARGET, usePalette } from './theme.ts';
 
 interface ChipProps {
   label: string;
@@ -64,10 +64,12 @@ export function Chip({
 
 /** A horizontal scroller that extends to the screen's edges. */
 export function ScrollRow({ children, gap = 8 }: { children: ReactNode; gap?: number }) {
+  // A mouse cannot swipe, so a wide window shows the scroll bar.
+  const isWide = useWindowDimensions().width > READING_WIDTH;
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={{ gap, paddingHorizontal: SCREEN_PADDING }}
@@ -121,19 +123,17 @@ export function TabChips<Value extends string>({
   onSelect,
 }: ChoiceProps<Value>) {
   return (
-    <ScrollRow>
-      <Row role="tablist" aria-label={label}>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            role="tab"
-            label={getLabel(option)}
-            isSelected={option === selected}
-            onPress={() => onSelect(option)}
-          />
-        ))}
-      </Row>
-    </ScrollRow>
+    <Row wraps role="tablist" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role="tab"
+          label={getLabel(option)}
+          isSelected={option === selected}
+          onPress={() => onSelect(option)}
+        />
+      ))}
+    </Row>
   );
 }
 

@@ -1,13 +1,15 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Message } from '@vanity/core/api/chat';
 import type { Translator } from '@vanity/core/locales/translator';
 import { addDuration, DAY_MS, HOUR_MS, type Timestamp } from '@vanity/core/rules/time';
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PagedQueryState } from '../api/queries.ts';
 import { useTranslator } from '../state/preferences.ts';
 import { useServerNow } from '../state/server-time.ts';
 import { Column } from './layout.tsx';
-import { getItemId, PagedList } from './paged-list.tsx';
+import { getColumnStyle } from './screen.tsx';
+import { NextPageIndicator, QueryFallback } from './states.tsx';
 import { Text } from './text.tsx';
 import { CARD_RADIUS, usePalette } from './theme.ts';
 
@@ -61,6 +63,11 @@ function DaySeparator({ time }: { time: Timestamp }) {
   );
 }
 
+interface MessageRow {
+  message: Message;
+  startsDay: boolean;
+}
+
 interface Props {
   messages: PagedQueryState<Message>;
   renderMessage: (message: Message) => ReactNode;
@@ -69,39 +76,64 @@ interface Props {
   empty: ReactNode;
 }
 
+// An inverted list would reverse the mouse wheel and a screen reader's order.
+const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+
 export function MessageList({ messages, renderMessage, trailing, empty }: Props) {
   const { formatDate } = useTranslator();
+  const list = useRef<FlashListRef<MessageRow>>(null);
   const rows = useMemo(
     () =>
-      messages.data?.map((message, index, all) => {
-        const older = all[index + 1];
-        return {
-          id: message.id,
-          message,
-          startsDay: !older || formatDate(older.createdAt) !== formatDate(message.createdAt),
-        };
-      }),
+      (messages.data ?? [])
+        .map((message, index, all) => {
+          const older = all[index + 1];
+          return {
+            message,
+            startsDay: !older || formatDate(older.createdAt) !== formatDate(message.createdAt),
+          };
+        })
+        .reverse(),
     [messages.data, formatDate],
   );
+  const hasTrailing = Boolean(trailing);
+  useEffect(() => {
+    if (hasTrailing) list.current?.scrollToEnd({ animated: false });
+  }, [hasTrailing]);
+
+  const column = getColumnStyle();
+  if (rows.length === 0 && !hasTrailing)
+    return (
+      <ScrollView contentContainerStyle={column}>
+        {messages.data ? empty : <QueryFallback query={messages} />}
+      </ScrollView>
+    );
   return (
-    <PagedList
-      isInverted
-      query={{ ...messages, data: rows }}
-      gap={6}
-      getKey={getItemId}
-      header={trailing}
-      empty={trailing ? null : empty}
-      renderItem={({ message, startsDay }) => (
-        <Column gap={0}>
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={({ message }) => message.id}
+      maintainVisibleContentPosition={CHAT_SCROLLING}
+      onStartReached={messages.loadMore}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<NextPageIndicator query={messages} />}
+      ListFooterComponent={
+        <Column gap={6} style={[column, styles.trailing]}>
+          {trailing}
+        </Column>
+      }
+      renderItem={({ item: { message, startsDay } }) => (
+        <View style={[column, styles.row]}>
           {startsDay && <DaySeparator time={message.createdAt} />}
           {renderMessage(message)}
-        </Column>
+        </View>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingTop: 6 },
+  trailing: { paddingVertical: 6 },
   bubble: {
     maxWidth: '85%',
     gap: 2,

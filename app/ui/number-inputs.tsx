@@ -16,6 +16,7 @@ import { NumberStage, PatternTags } from './number-stage.tsx';
 import { SelectField } from './select-field.tsx';
 import { Sheet } from './sheet.tsx';
 import { FieldError, TextField } from './text-field.tsx';
+import { Text } from './text.tsx';
 
 /** Returns as much of a partly typed number as can be drawn. */
 function toPartialNumber({ type, region, plateCode, value }: NumberFields): VanityNumber {
@@ -32,10 +33,16 @@ function toPartialNumber({ type, region, plateCode, value }: NumberFields): Vani
 }
 
 export function NumberPreview({ fields }: { fields: NumberFields }) {
+  const { translate } = useTranslator();
   const number = parseNumber(fields);
   return (
     <NumberStage number={isRefusal(number) ? toPartialNumber(fields) : number}>
       <Row wraps gap={6} style={styles.tags}>
+        {fields.value === '' && (
+          <Text variant="caption" color="text">
+            {translate('number.previewHint')}
+          </Text>
+        )}
         <PatternTags patterns={isRefusal(number) ? [] : detectPatterns(number)} />
       </Row>
     </NumberStage>

@@ -1,13 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import type { PagedQueryState, QueryState } from '../api/queries.ts';
-import { useTranslator } from '../state/preferences.ts';
-import { Button } from './button.tsx';
 import { Column } from './layout.tsx';
 import { getColumnStyle } from './screen.tsx';
-import { QueryFallback } from './states.tsx';
+import { NextPageIndicator, QueryFallback } from './states.tsx';
 import { GAP, GRID_WIDTH, SCREEN_PADDING } from './theme.ts';
 
 interface Props<Item> {
@@ -18,20 +15,11 @@ interface Props<Item> {
   header?: ReactNode;
   /** Lays the items out as a grid with as many columns of this width as fit. */
   minColumnWidth?: number;
-  /** Starts at the bottom, as a chat does. */
-  isInverted?: boolean;
   gap?: number;
 }
 
 export function getItemId({ id }: { id: string }): string {
   return id;
-}
-
-function ListEnd({ query }: Pick<Props<unknown>, 'query'>) {
-  const { translate } = useTranslator();
-  if (!query.hasMore) return null;
-  if (!query.refusal) return <ActivityIndicator aria-label={translate('common.loading')} />;
-  return <Button label={translate('common.loadMore')} onPress={() => query.loadMore?.()} />;
 }
 
 export function PagedList<Item>({
@@ -41,7 +29,6 @@ export function PagedList<Item>({
   empty,
   header,
   minColumnWidth,
-  isInverted,
   gap = GAP,
 }: Props<Item>) {
   const { width, fontScale } = useWindowDimensions();
@@ -67,7 +54,6 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={rows}
-      inverted={isInverted && rows.length > 0}
       keyExtractor={(row) => row.map(getKey).join()}
       renderItem={({ item: row }) => (
         <View style={[column, styles.row, { gap, paddingVertical: gap / 2 }]}>
@@ -87,20 +73,12 @@ export function PagedList<Item>({
       ListEmptyComponent={
         <View style={column}>{query.data ? empty : <QueryFallback query={query} />}</View>
       }
-      ListFooterComponent={
-        <View style={[column, styles.end]}>
-          <ListEnd query={query} />
-        </View>
-      }
+      ListFooterComponent={<NextPageIndicator query={query} />}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      refreshControl={
-        isInverted ? undefined : (
-          <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />
-        )
-      }
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />}
     />
   );
 }
@@ -109,5 +87,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   cell: { flex: 1 },
   header: { paddingBottom: GAP / 2 },
-  end: { paddingVertical: GAP },
 });

@@ -1,25 +1,18 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { useSnapshot } from 'valtio';
 import type { LocalFile } from '../device.ts';
 import { getDevice } from '../state/current-device.ts';
 import { uploadProgress } from '../state/drafts.ts';
 import { useTranslator } from '../state/preferences.ts';
 import { reportAppError } from '../state/session.ts';
+import { Progress } from './progress.tsx';
 import { Sheet } from './sheet.tsx';
 import { CONTROL_RADIUS, usePalette } from './theme.ts';
 
-export const THUMBNAIL_SIZE = 88;
-
-export function Progress({ label, fraction }: { label: string; fraction: number }) {
-  return (
-    <View style={styles.progress}>
-      <ProgressBar aria-label={label} animatedValue={fraction} style={styles.progress} />
-    </View>
-  );
-}
+const THUMBNAIL_SIZE = 88;
 
 function usePhotoUri(source: LocalFile | string): string | undefined {
   const [previewUri, setPreviewUri] = useState<string>();
@@ -75,5 +68,4 @@ const styles = StyleSheet.create({
   container: { width: THUMBNAIL_SIZE, gap: 4 },
   thumbnail: { height: THUMBNAIL_SIZE, borderRadius: CONTROL_RADIUS },
   enlarged: { width: '100%', aspectRatio: 0.85 },
-  progress: { height: 6, borderRadius: 3 },
 });

@@ -1,12 +1,13 @@
 import type { Refusal } from '@vanity/core/rules/refusal';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { PagedQueryState } from '../api/queries.ts';
 import { useTranslator } from '../state/preferences.ts';
 import { Button } from './button.tsx';
 import { Icon, type IconName } from './icon.tsx';
 import { Card, Column } from './layout.tsx';
 import { Text } from './text.tsx';
-import { usePalette } from './theme.ts';
+import { TOUCH_TARGET, usePalette } from './theme.ts';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -69,7 +70,28 @@ export function QueryFallback({
   );
 }
 
+/** Stands where a list's next page will appear, and offers a retry if that page failed to load. */
+export function NextPageIndicator({
+  query: { hasMore, refusal, loadMore },
+}: {
+  query: Partial<PagedQueryState<unknown>>;
+}) {
+  const { primary } = usePalette();
+  const { translate } = useTranslator();
+  return (
+    <View style={styles.nextPage}>
+      {hasMore && !refusal && (
+        <ActivityIndicator color={primary} aria-label={translate('common.loading')} />
+      )}
+      {hasMore && refusal && (
+        <Button kind="link" label={translate('common.loadMore')} onPress={() => loadMore?.()} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  nextPage: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   empty: { alignSelf: 'center', width: '100%', maxWidth: 340, paddingVertical: 40 },
   emptyIcon: { alignSelf: 'center', padding: 18, borderRadius: 40 },
   skeletonBlock: { height: 64, borderRadius: 10 },

@@ -17,7 +17,7 @@ function formatTimeLeft({ translate, localizeDigits }: Translator, remainingMs: 
   const days = Math.floor(roundedMs / DAY_MS);
   const hours = Math.floor((roundedMs % DAY_MS) / HOUR_MS);
   const minutes = Math.floor((roundedMs % HOUR_MS) / MINUTE_MS);
-  if (days > 0) return translate('common.daysAndHours', { days, hours });
+  if (days > 0) return translate('common.daysAndHours', { count: days, hours });
   if (hours > 0) return translate('common.hoursAndMinutes', { hours, minutes });
   const parts = [minutes, (roundedMs % MINUTE_MS) / SECOND_MS].map((part) =>
     String(part).padStart(2, '0'),

@@ -1,36 +1,66 @@
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
 import { useTranslator } from '../state/preferences.ts';
 import { hideToast, toastState } from '../state/toast.ts';
+import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { CONTROL_RADIUS } from './theme.ts';
+import { CONTROL_RADIUS, SCREEN_PADDING, TOUCH_TARGET, usePalette } from './theme.ts';
 
+const TOAST_DURATION_MS = 5000;
 /** Clears a screen's main action and the tab bar beneath it. */
-const BOTTOM_CLEARANCE = 140;
+const BOTTOM_CLEARANCE = 148;
 
+/** Touches pass through a toast, except on its button, so it never blocks a last-second bid. */
 export function ToastHost() {
+  const palette = usePalette();
   const { translate } = useTranslator();
   const { bottom } = useSafeAreaInsets();
-  const { toast, shownCount } = useSnapshot(toastState);
+  const { toast } = useSnapshot(toastState);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function openSubject() {
+    hideToast();
+    toast?.onOpen?.();
+  }
+
   if (!toast) return null;
   return (
-    <Snackbar
-      key={shownCount}
-      visible
-      duration={5000}
-      onDismiss={hideToast}
-      action={toast.onOpen && { label: translate('common.open'), onPress: toast.onOpen }}
-      wrapperStyle={[styles.wrapper, { bottom: bottom + BOTTOM_CLEARANCE }]}
-      style={styles.toast}
-    >
-      <Text color="background">{toast.text}</Text>
-    </Snackbar>
+    <View style={[styles.wrapper, { bottom: bottom + BOTTOM_CLEARANCE }]}>
+      <Row gap={0} style={[styles.toast, { backgroundColor: palette.text }]}>
+        <View role="alert" style={styles.message}>
+          <Text color="background">{toast.text}</Text>
+        </View>
+        {toast.onOpen && (
+          <TouchableRipple role="button" onPress={openSubject} style={styles.button}>
+            <Text variant="strong" color="background">
+              {translate('common.open')}
+            </Text>
+          </TouchableRipple>
+        )}
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: 480, alignSelf: 'center', paddingBottom: 0 },
-  toast: { borderRadius: CONTROL_RADIUS },
+  wrapper: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: SCREEN_PADDING,
+    pointerEvents: 'box-none',
+  },
+  toast: { borderRadius: CONTROL_RADIUS, pointerEvents: 'box-none' },
+  message: { flex: 1, paddingHorizontal: 16, paddingVertical: 12, pointerEvents: 'none' },
+  button: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 16 },
 });

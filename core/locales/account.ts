@@ -87,7 +87,7 @@ export const accountTexts = {
   blockedNotice: { en: 'You blocked this person.', ar: 'حظرت هذا الشخص.' },
   notifications: { en: 'Notifications', ar: 'الإشعارات' },
   unread: { en: 'Unread', ar: 'غير مقروء' },
-  markAllRead: { en: 'Mark all read', ar: 'قرأت الكل' },
+  markAllRead: { en: 'Mark all read', ar: 'تحديد الكل كمقروء' },
   noNotifications: { en: 'No notifications yet', ar: 'لا إشعارات بعد' },
   noNotificationsMessage: {
     en: 'Bids, messages and sales will appear here.',

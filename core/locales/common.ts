@@ -39,8 +39,15 @@ export const commonTexts = {
     ar: 'مزايداتك وطلباتك ومسوداتك محفوظة.',
   },
   daysAndHours: {
-    en: '{{days, integer}}d {{hours, integer}}h',
-    ar: '{{days, integer}} ي {{hours, integer}} س',
+    en: { one: '1d {{hours, integer}}h', other: '{{count, integer}}d {{hours, integer}}h' },
+    ar: {
+      zero: '{{hours, integer}} س',
+      one: 'يوم و{{hours, integer}} س',
+      two: 'يومين و{{hours, integer}} س',
+      few: '{{count, integer}} أيام و{{hours, integer}} س',
+      many: '{{count, integer}} يومًا و{{hours, integer}} س',
+      other: '{{count, integer}} يوم و{{hours, integer}} س',
+    },
   },
   hoursAndMinutes: {
     en: '{{hours, integer}}h {{minutes, integer}}m',

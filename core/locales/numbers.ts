@@ -38,6 +38,7 @@ export const numberTexts = {
   type: { en: 'Type', ar: 'النوع' },
   region: { en: 'Emirate', ar: 'الإمارة' },
   plateCode: { en: 'Code', ar: 'الفئة' },
+  previewHint: { en: 'The number appears here as you type', ar: 'يظهر الرقم هنا أثناء الكتابة' },
   usualCodes: { en: 'Usual codes', ar: 'الفئات الشائعة' },
   value: { en: 'Number', ar: 'الرقم' },
   saleMode: { en: 'Sale mode', ar: 'طريقة البيع' },

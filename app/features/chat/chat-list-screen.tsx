@@ -1,9 +1,9 @@
 import type { Conversation } from '@vanity/core/api/chat';
-import { Badge } from 'react-native-paper';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useTranslator } from '../../state/preferences.ts';
 import { BrowseButton } from '../../ui/browse-button.tsx';
+import { CountBadge } from '../../ui/count-badge.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { describeMessage } from '../../ui/message-list.tsx';
 import { NumberPlate } from '../../ui/number-plate.tsx';
@@ -42,9 +42,11 @@ function ConversationCard({
           text={lastMessage ? describeMessage(translator, lastMessage) : ''}
         />
         {unreadCount > 0 && (
-          <Badge role="img" aria-label={translate('chat.unreadCount', { total: unreadCount })}>
-            {formatInteger(unreadCount)}
-          </Badge>
+          <CountBadge
+            role="img"
+            aria-label={translate('chat.unreadCount', { total: unreadCount })}
+            text={formatInteger(unreadCount)}
+          />
         )}
       </Row>
     </Card>

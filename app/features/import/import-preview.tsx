@@ -15,7 +15,7 @@ import { DownloadButton } from '../../ui/download-button.tsx';
 import { Menu, SwitchRow } from '../../ui/menu-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
-import { Progress } from '../../ui/photo.tsx';
+import { Progress } from '../../ui/progress.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SelectField } from '../../ui/select-field.tsx';
 import { Text } from '../../ui/text.tsx';

@@ -63,17 +63,26 @@ function ListingContent({
   const isHidden = listing.status === 'hidden';
   return (
     <>
-      <NumberStage number={listing} />
-      <Row wraps gap={6}>
-        <PatternTags patterns={listing.patterns} />
-        {digitCount && <Tag tone="quiet" label={translate(`number.digits${digitCount}`)} />}
-        {listing.ownerVerified && (
-          <Tag tone="good" icon="verified" label={translate('listing.ownerVerified')} />
-        )}
-        <Text variant="caption" align="end" style={{ flexGrow: 1 }}>
-          {translate('listing.viewCount', { count: listing.viewCount })}
-        </Text>
-      </Row>
+      <NumberStage number={listing}>
+        <Row spreads>
+          <Text variant="caption" color="text">
+            {translate(`number.${listing.type}`)}
+            {digitCount &&
+              `${translate('common.listSeparator')}${translate(`number.digits${digitCount}`)}`}
+          </Text>
+          <Text variant="caption" color="text">
+            {translate('listing.viewCount', { count: listing.viewCount })}
+          </Text>
+        </Row>
+      </NumberStage>
+      {(listing.patterns.length > 0 || listing.ownerVerified) && (
+        <Row wraps gap={6}>
+          <PatternTags patterns={listing.patterns} />
+          {listing.ownerVerified && (
+            <Tag tone="good" icon="verified" label={translate('listing.ownerVerified')} />
+          )}
+        </Row>
+      )}
       {isHidden && <Notice tone="urgent" icon="alert" text={translate('listing.hiddenNotice')} />}
       <PriceCard listing={listing} />
       {isSeller && <SellerActions listing={listing} />}
