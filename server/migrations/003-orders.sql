@@ -66,6 +66,7 @@ CREATE INDEX orders_payment_due ON orders (payment_due_at) WHERE status = 'pendi
 CREATE INDEX orders_transfer_due ON orders (transfer_due_at)
   WHERE status = 'awaiting_transfer' AND NOT is_disputed;
 CREATE INDEX orders_payout_due ON orders (seller_id, payout_due_at) WHERE status = 'completed';
+CREATE INDEX orders_payout_disputed ON orders (seller_id) WHERE status = 'completed' AND is_disputed;
 CREATE INDEX orders_disputed ON orders (sequence) WHERE is_disputed;
 CREATE INDEX orders_bank_transfers ON orders (sequence)
   WHERE status = 'pending_payment' AND bank_transfer_status IN ('awaiting_funds', 'reported');

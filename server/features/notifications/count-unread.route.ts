@@ -4,15 +4,16 @@ import { defineRoute } from '../../define.ts';
 const MAX_COUNT = 100;
 
 export default defineRoute('GET /v1/me/unread', ({ db }, { user }) => {
-  const conversations = db
-    .selectFrom('conversations')
-    .select('id')
-    .where((eb) =>
-      eb.or([
-        eb('buyerId', '=', user.id).and('buyerUnreadCount', '>', 0),
-        eb('sellerId', '=', user.id).and('sellerUnreadCount', '>', 0),
-      ]),
-    );
+  // Each role has an index-only scan, where OR could scan the whole table.
+  const selectUnreadConversations = (role: 'buyer' | 'seller') =>
+    db
+      .selectFrom('conversations')
+      .select((eb) => eb.ref(`${role}Id`).as('userId'))
+      .where(`${role}Id`, '=', user.id)
+      .where(`${role}UnreadCount`, '>', 0);
+  const conversations = selectUnreadConversations('buyer').unionAll(
+    selectUnreadConversations('seller'),
+  );
   const notifications = db
     .selectFrom('notifications')
     .select('userId')

@@ -6,12 +6,14 @@ import type { Context } from '../../context.ts';
 export function selectDuePayouts({ db, getNow }: Context) {
   const now = getNow();
   // Credits are negative, so adding the withheld entries subtracts them.
+  // Correlating on seller_balances, not users, lets the planner stop after one page of balances.
   const dueAmount = sql<Money>`payable + (
     SELECT coalesce(sum(entry.amount), 0)
     FROM (
       SELECT id FROM orders
-      WHERE seller_id = users.id AND status = 'completed' AND payout_due_at > ${now}
-      UNION SELECT id FROM orders WHERE seller_id = users.id AND is_disputed
+      WHERE seller_id = seller_balances.seller_id AND status = 'completed' AND payout_due_at > ${now}
+      UNION SELECT id FROM orders
+      WHERE seller_id = seller_balances.seller_id AND status = 'completed' AND is_disputed
     ) AS withheld
     JOIN ledger_entries AS entry ON entry.order_id = withheld.id AND entry.account = 'seller_payable')`;
   return db
