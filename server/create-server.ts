@@ -16,6 +16,8 @@ export interface Server {
   http: FastifyInstance;
   context: Context;
   runDueJobs: () => Promise<void>;
+  /** Stops the jobs permanently, while requests are still served. */
+  stopJobs: () => Promise<void>;
 }
 
 export async function createServer(settings: ServerSettings, ports: Ports): Promise<Server> {
@@ -50,5 +52,5 @@ export async function createServer(settings: ServerSettings, ports: Ports): Prom
     await Promise.all([jobRunner.stop(), stopLiveChannel()]);
     await db.destroy();
   });
-  return { http, context, runDueJobs: jobRunner.runDueJobs };
+  return { http, context, runDueJobs: jobRunner.runDueJobs, stopJobs: jobRunner.stop };
 }
