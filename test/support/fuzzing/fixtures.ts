@@ -10,11 +10,12 @@ const PHOTO = await sharp({ create: { width: 8, height: 8, channels: 3, backgrou
 const PASSWORD_HASH = await hash(PASSWORD);
 const STOCK_ROWS = 'number,price\nDubai F 12345,10000';
 const PLATE = { type: 'plate', region: 'dubai', plateCode: 'F', value: '12345' };
+const MOBILE_NUMBER = { type: 'mobile', value: '0507654321' };
 
 /** Valid values by field name, so that the one malformed field decides each request's outcome. */
 function createValidFields(key, { id, user }) {
   return {
-    ...(/ownership.*code/.test(key) ? { type: 'mobile', value: '0507654321' } : PLATE),
+    ...(!key.includes('/relist') && (/ownership.*code/.test(key) ? MOBILE_NUMBER : PLATE)),
     ...(key.includes('/imports') && { text: STOCK_ROWS }),
     accept: true,
     accountName: 'Test user',
@@ -112,7 +113,9 @@ async function createEntity(marketplace, key, { seller, buyer, moderator }) {
     const { items } = await buyer.call('GET /v1/listings/:id/bids', { id: auction.id });
     return key.includes('/bids/:id') ? items[0] : auction;
   }
-  const listing = await marketplace.publishListing(seller);
+  const listing = await marketplace.publishListing(seller, {
+    publish: !/^(PATCH|DELETE) \/v1\/listings/.test(key),
+  });
   const { id } = listing;
   if (key.includes('/relist')) await seller.call('POST /v1/listings/:id/end', { id });
   if (key.includes('/reports/:id')) {
@@ -140,12 +143,15 @@ export async function createValidRequest(marketplace, key, endpoint) {
   const party = isSellerAction ? seller : buyer;
   const user = endpoint.access === 'moderator' ? moderator : party;
   const fields = createValidFields(key, { id, user });
+  const file = key.includes('/imports')
+    ? { name: 'stock.csv', content: STOCK_ROWS }
+    : { name: 'photo.jpg', content: PHOTO };
   return {
     id,
     user,
     query: key === 'GET /v1/listings' ? {} : pickFields(fields, endpoint.query),
     body: pickFields(fields, endpoint.body),
     headers: {},
-    file: endpoint.maxUploadBytes && { name: 'stock.csv', content: STOCK_ROWS },
+    file: endpoint.maxUploadBytes && file,
   };
 }
