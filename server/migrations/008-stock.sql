@@ -1,4 +1,6 @@
-CREATE INDEX listings_seller_newest ON listings (seller_id, listed_at, id);
+-- Includes every column that a search of one's own listings reads.
+CREATE INDEX listings_seller_newest ON listings (seller_id, listed_at, id)
+  INCLUDE (status, type, value, plate_code, region);
 -- An import finds the seller's listings by their digits, since a row may omit the code and region.
 CREATE INDEX listings_seller_value ON listings (seller_id, value);
 

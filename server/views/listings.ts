@@ -103,10 +103,17 @@ export async function fetchListingPage(
     const [listedAtMs, id] = decodeCursor(cursor, listedPositionSchema);
     remaining = query.where(sql<boolean>`(listed_at, id) < (${new Date(listedAtMs)}, ${id})`);
   }
-  const rows = await remaining
+  // Selecting the ids first allows an index-only scan, which reads no rows that a filter rejects.
+  const pageIds = remaining
+    .clearSelect()
+    .select('id')
     .orderBy('listedAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1)
+    .limit(limit + 1);
+  const rows = await selectListings(context)
+    .where('id', 'in', pageIds)
+    .orderBy('listedAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
   const page = toPage(rows, limit, (row) => [Date.parse(row.listedAt), row.id]);
   return mapPage(page, (row) => toListing(context, row, viewer));
