@@ -20,6 +20,12 @@ export interface FileReply {
   cacheControl?: string;
 }
 
+/** A large reply that its handler has already filtered with the endpoint's schema and serialized. */
+export interface SerializedJsonReply {
+  content: Readable;
+  contentType: 'application/json; charset=utf-8';
+}
+
 export interface Upload {
   fileName: string;
   content: Buffer;
@@ -44,7 +50,7 @@ export interface RouteRequest<Key extends EndpointKey> {
 type Handler<Key extends EndpointKey, Scope> = (
   scope: Scope,
   request: RouteRequest<Key>,
-) => Promise<Reply<Key, FileReply>>;
+) => Promise<Reply<Key, FileReply> | SerializedJsonReply>;
 
 export interface Route<Key extends EndpointKey = EndpointKey> {
   key: Key;

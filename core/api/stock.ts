@@ -60,7 +60,7 @@ const importQuery = z.object({
   progressId: uuidInput.optional().describe('Chosen by the client, to poll the progress with'),
 });
 
-const importResultSchema = z.object({
+export const importResultSchema = z.object({
   rows: z.array(
     z.object({
       line: z.number().describe('The row number that a spreadsheet shows, from 1'),

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip, gzipSync } from 'node:zlib';
+import { brotliCompress, constants, createGzip, gzip, gzipSync } from 'node:zlib';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
@@ -33,6 +33,13 @@ function negotiateEncoding<Encoding extends string>(
 /** Compresses JSON and HTML replies. */
 export function registerTextCompression(http: FastifyInstance): void {
   http.addHook('onSend', (request, reply, payload, done) => {
+    // A stream in reply to GET is a static file, which has its own hook.
+    const isJsonStream =
+      payload instanceof Readable &&
+      String(reply.getHeader('content-type')).startsWith('application/json') &&
+      request.method === 'POST';
+    if (isJsonStream && negotiateEncoding(request, reply, ['gzip']))
+      return done(null, payload.pipe(createGzip({ level: constants.Z_BEST_SPEED })));
     const isLongText = typeof payload === 'string' && payload.length >= MIN_COMPRESSED_LENGTH;
     if (!isLongText || !negotiateEncoding(request, reply, ['gzip'])) return done(null, payload);
     // On the thread pool, replies would queue behind photo resizing and password hashing.

@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
-import type { ImportResult } from '@vanity/core/api/stock';
+import { Readable } from 'node:stream';
+import { importResultSchema, type ImportResult } from '@vanity/core/api/stock';
 import { IMPORT_FIELDS, type ImportField } from '@vanity/core/rules/imports';
 import { assertAllowed, isRefusal } from '@vanity/core/rules/refusal';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { runIdempotentTransaction, type Idempotency } from '../../db/idempotency.ts';
 import { runTransaction, type Transaction } from '../../db/transaction.ts';
-import type { RouteRequest } from '../../define.ts';
+import type { RouteRequest, SerializedJsonReply } from '../../define.ts';
 import { createCellParsers } from '../../spreadsheets/cell-parsers.ts';
 import type { Table } from '../../spreadsheets/table.ts';
 import { readTable } from '../../spreadsheets/read-table.ts';
@@ -72,11 +73,12 @@ export function readListingTable(
   return readTable({ content, fields: IMPORT_FIELDS, mapping: query.columns });
 }
 
-export async function importRows(
+/** Yields the result rows of each chunk, once its transaction has ended. */
+export async function* importRows(
   context: Context,
   request: ImportRequest,
   { rows }: Table,
-): Promise<ImportResult['rows']> {
+): AsyncGenerator<ImportResult['rows']> {
   const { user, query, idempotency } = request;
   const options: ImportOptions = {
     sellerId: user.id,
@@ -85,7 +87,7 @@ export async function importRows(
   };
   const parsers = createCellParsers(rows);
   const lineByKey = new Map<string, number>();
-  const results: ImportResult['rows'] = [];
+  let processedCount = 0;
   for (const [chunkIndex, chunk] of splitIntoChunks(rows).entries()) {
     const inputs = chunk.map((row) => parseListingRow(row, parsers));
     const work = (tx: Transaction) => importChunk(tx, inputs, lineByKey, options);
@@ -94,14 +96,27 @@ export async function importRows(
       : runIdempotentTransaction(context, getChunkIdempotency(idempotency, chunkIndex), work));
     for (const row of importedRows) {
       for (const key of row.claimedKeys) lineByKey.set(key, row.line);
-      results.push(toResultRow(context, request, row));
     }
-    await saveProgress(context, request, {
-      processedCount: results.length,
-      totalCount: rows.length,
-    });
+    processedCount += chunk.length;
+    await saveProgress(context, request, { processedCount, totalCount: rows.length });
+    yield importedRows.map((row) => toResultRow(context, request, row));
   }
-  return results;
+}
+
+/** Serializing 20,000 rows in one step would block the event loop and hold several copies of them. */
+async function serializeResult(
+  columns: ImportResult['columns'],
+  rowChunks: AsyncIterable<ImportResult['rows']>,
+): Promise<SerializedJsonReply> {
+  const rowParts: Buffer[] = [];
+  for await (const rows of rowChunks) {
+    const elements = JSON.stringify(importResultSchema.shape.rows.parse(rows)).slice(1, -1);
+    rowParts.push(Buffer.from(rowParts.length === 0 ? elements : `,${elements}`));
+  }
+  return {
+    content: Readable.from([`{"columns":${JSON.stringify(columns)},"rows":[`, ...rowParts, ']}']),
+    contentType: 'application/json; charset=utf-8',
+  };
 }
 
 /** The route's own request hash omits the file, and includes `progressId`, which a retry may change. */
@@ -121,13 +136,10 @@ export async function importListings(
   context: Context,
   request: ImportRequest,
   content: Buffer,
-): Promise<ImportResult> {
+): Promise<SerializedJsonReply> {
   const table = await readListingTable(request, content);
   // A dry run still replies with the columns, so that the seller can correct the mapping.
   if (!request.query.dryRun) assertAllowed(table.mappingRefusal);
   const idempotency = getImportIdempotency(request, content);
-  return {
-    columns: table.columns,
-    rows: await importRows(context, { ...request, idempotency }, table),
-  };
+  return serializeResult(table.columns, importRows(context, { ...request, idempotency }, table));
 }

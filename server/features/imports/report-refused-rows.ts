@@ -13,7 +13,7 @@ export async function reportRefusedRows(
   const table = await readListingTable(request, content);
   assertAllowed(table.mappingRefusal);
   const query = { ...request.query, dryRun: true };
-  const results = await importRows(context, { ...request, query }, table);
+  const results = (await Array.fromAsync(importRows(context, { ...request, query }, table))).flat();
   const fileColumns = table.columns.flatMap(({ field }): WorkbookColumn[] =>
     field ? [{ name: field, format: 'text' }] : [],
   );
