@@ -6,6 +6,8 @@ import pLimit from 'p-limit';
 const MAX_CONCURRENT_WORKERS = 2;
 const WORKER_TIMEOUT_MS = 60 * SECOND_MS;
 const UNCAUGHT_EXCEPTION_EXIT_CODE = 1;
+/** V8's default young generation would be larger than most files' data. */
+const SEMI_SPACE_OPTION = '--max-semi-space-size=2';
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_WORKERS);
 
@@ -22,8 +24,9 @@ export function runWorker<Result>(
   maxHeapMegabytes?: number,
 ): Promise<Result> {
   return limitConcurrency(async () => {
+    const heapOptions = maxHeapMegabytes ? [`--max-old-space-size=${maxHeapMegabytes}`] : [];
     const worker = fork(script, {
-      execArgv: maxHeapMegabytes ? [`--max-heap-size=${maxHeapMegabytes}`] : [],
+      execArgv: [SEMI_SPACE_OPTION, ...heapOptions],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
       timeout: WORKER_TIMEOUT_MS,
