@@ -23,7 +23,7 @@ export function Chip({
   example,
   icon,
   role = 'button',
-  accessibleLabel = label,
+  accessibleLabel,
   isSelected = false,
   isDisabled,
 }: ChipProps) {

@@ -31,7 +31,7 @@ function SearchShortcuts({ openSearch }: { openSearch: (params: SearchParams) =>
   return (
     <Column gap={8}>
       <Card
-        aria-label={translate('search.label')}
+        aria-label={`${translate('search.label')}: ${translate('search.placeholder')}`}
         onPress={() => openSearch({ focus: 'true' })}
         style={styles.searchBar}
       >

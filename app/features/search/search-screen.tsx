@@ -32,7 +32,9 @@ function useAddressedQuery({ navigation, route }: Props) {
   }, [address]);
 
   const typedQuery = useSnapshot(searchState, { sync: true }).query;
-  const isSettled = useDebouncedValue(typedQuery) === typedQuery;
+  // Serialising reads every field, and valtio renders again only for the fields that were read.
+  const serializedQuery = JSON.stringify(typedQuery);
+  const isSettled = useDebouncedValue(serializedQuery) === serializedQuery;
   useEffect(() => {
     if (!isSettled) return;
     const query = parseSearchParams(toSearchParams(searchState.query));
