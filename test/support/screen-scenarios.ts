@@ -1,17 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@vanity/core/rules/time';
-import sharp from 'sharp';
 import { buyListing, placeBid, setMaxBid } from './marketplace.ts';
-
-async function createPhotoBody() {
-  const photo = await sharp({
-    create: { width: 400, height: 300, channels: 3, background: '#5b7c99' },
-  })
-    .jpeg()
-    .toBuffer();
-  const body = new FormData();
-  body.append('file', new Blob([photo]), 'photo.jpg');
-  return body;
-}
+import { createPhotoForm } from './user-actions.ts';
 
 async function createOrders(marketplace, { seller, buyer, moderator }) {
   const buyNumber = async (fields) =>
@@ -95,7 +84,7 @@ export async function createScreenScenarios(marketplace) {
   const moderator = await marketplace.createModerator();
   const orders = await createOrders(marketplace, { seller, buyer, moderator });
 
-  const photo = await seller.call('POST /v1/photos', { body: await createPhotoBody() });
+  const photo = await seller.call('POST /v1/photos', { body: await createPhotoForm('slategray') });
   const fixed = await marketplace.publishListing(seller, {
     plateCode: 'AA',
     value: '12321',
@@ -131,7 +120,7 @@ export async function createScreenScenarios(marketplace) {
     },
   });
   const certificate = await rival.call('POST /v1/ownership/certificates', {
-    body: await createPhotoBody(),
+    body: await createPhotoForm('slategray'),
   });
   await rival.call('POST /v1/ownership/proofs', {
     body: { type: 'plate', plateCode: 'AA', value: '12321', certificateId: certificate.id },
