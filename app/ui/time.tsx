@@ -53,7 +53,7 @@ export function Countdown({
   );
 }
 
-export function useTimeAgo(time: Timestamp): string {
+function useTimeAgo(time: Timestamp): string {
   const { translate, formatDate } = useTranslator();
   const ageMs = getDurationMs(
     time,

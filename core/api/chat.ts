@@ -53,7 +53,7 @@ const conversationSchema = z.object({
 });
 export type Conversation = z.output<typeof conversationSchema>;
 
-export const conversationIdInput = z.string().regex(/^listing_[\da-f-]{36}_[\da-f-]{36}$/);
+const conversationIdInput = z.string().regex(/^listing_[\da-f-]{36}_[\da-f-]{36}$/);
 const participantOnly = {
   access: 'signed_in',
   isOwnerOnly: true,

@@ -8,7 +8,7 @@ export type FormResult<Values> =
   { values: Values; refusals: null } | { values: null; refusals: FieldRefusals };
 
 /** Converts a rule's result into the return value of a joi `custom` validator. */
-export function toJoiResult<Value>(
+function toJoiResult<Value>(
   result: Value | Refusal,
   helpers: Joi.CustomHelpers,
 ): Value | Joi.ErrorReport {

@@ -14,7 +14,7 @@ export type SaleMode = (typeof SALE_MODES)[number];
 
 /** A `checkout` hold expires by time. The others last until their order is paid or cancelled. */
 export const HOLD_KINDS = ['checkout', 'auction', 'offer', 'reservation'] as const;
-export type HoldKind = (typeof HOLD_KINDS)[number];
+type HoldKind = (typeof HOLD_KINDS)[number];
 
 export const PUBLIC_LISTING_STATUSES: readonly ListingStatus[] = ['active', 'sold', 'expired'];
 
