@@ -59,8 +59,10 @@ export interface Route<Key extends EndpointKey = EndpointKey> {
 
 export interface Job {
   intervalMs: number;
-  /** Processes one bounded batch and returns its size. The job repeats until that is zero. */
+  /** Processes one bounded batch and returns its size. */
   runBatch: (context: Context) => Promise<number>;
+  /** After a batch of at least this size, the job repeats without waiting for `intervalMs`. */
+  repeatThreshold: number;
 }
 
 /** The default export of a `*.route.ts` file under `features/`. */
@@ -82,6 +84,6 @@ export function defineTransactionRoute<Key extends EndpointKey>(
 }
 
 /** The default export of a `*.job.ts` file under `features/`. */
-export function defineJob(intervalMs: number, runBatch: Job['runBatch']): Job {
-  return { intervalMs, runBatch };
+export function defineJob(intervalMs: number, runBatch: Job['runBatch'], repeatThreshold = 1): Job {
+  return { intervalMs, runBatch, repeatThreshold };
 }

@@ -11,8 +11,8 @@ export function createJobRunner(context: Context, jobs: Job[]) {
     try {
       for (;;) {
         const batchSize = isStopped ? 0 : await job.runBatch(context);
-        if (batchSize === 0) break;
         totalCount += batchSize;
+        if (batchSize < job.repeatThreshold) break;
       }
     } catch (error) {
       context.reportError(error);

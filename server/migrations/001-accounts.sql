@@ -106,7 +106,7 @@ CREATE TABLE notifications (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX notifications_user ON notifications (user_id, sequence);
-CREATE INDEX notifications_unread ON notifications (user_id, ref_id) WHERE NOT read;
+CREATE INDEX notifications_unread ON notifications (user_id, ref_id, sequence) WHERE NOT read;
 CREATE INDEX notifications_push_due ON notifications (push_due_at) WHERE push_due_at IS NOT NULL;
 
 CREATE TABLE push_receipts (

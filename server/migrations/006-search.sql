@@ -62,11 +62,10 @@ CREATE TABLE wishlist_items (
   saved_query jsonb,
   -- Hashes of the features that every match of saved_query has, rarest first.
   feature_hashes int[],
-  last_matched_at timestamptz,
   created_at timestamptz NOT NULL,
   UNIQUE (listing_id, user_id),
   UNIQUE (user_id, saved_query),
   CHECK ((listing_id IS NULL) <> (saved_query IS NULL))
-) WITH (fillfactor = 80);
+);
 CREATE INDEX wishlist_items_user ON wishlist_items (user_id, sequence);
 CREATE INDEX wishlist_items_rarest_feature ON wishlist_items ((feature_hashes[1]));

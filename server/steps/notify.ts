@@ -29,13 +29,15 @@ export async function notifyUsers(
   notifications: NewNotification[],
 ): Promise<void> {
   if (notifications.length === 0) return;
-  const rows = notifications.map(({ userId, kind, refId, number, amount, count }) => ({
-    id: randomUUID(),
-    userId,
-    kind,
-    refId,
-    details: { number: number && pickNumber(number), amount, count },
-  }));
+  const rows = notifications.map(
+    ({ userId, kind, refId, number, amount, count, lastMatchedAt }) => ({
+      id: randomUUID(),
+      userId,
+      kind,
+      refId,
+      details: { number: number && pickNumber(number), amount, count, lastMatchedAt },
+    }),
+  );
   await insertNotifications(tx, JSON.stringify(rows), tx.getNow());
   for (const { id, userId } of rows) tx.liveEvents.push({ type: 'notification', id, userId });
 }

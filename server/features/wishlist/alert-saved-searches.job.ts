@@ -4,10 +4,11 @@ import { isAnyOf } from '../../db/expressions.ts';
 import { selectListings } from '../../db/listing-rows.ts';
 import { runTransaction, type Transaction } from '../../db/transaction.ts';
 import { defineJob } from '../../define.ts';
-import { JOB_BATCH_SIZE } from '../../steps/batches.ts';
 import { splitIntoChunks } from '../../steps/chunks.ts';
 import { findCandidateSearches, type ListingHistory } from './find-search-matches.ts';
 import { sendSearchAlerts } from './send-search-alerts.ts';
+
+export const EVENT_BATCH_SIZE = 500;
 
 /** Marks the listings' events as processed. The result has `isPending` as it was before. */
 async function claimHistories(tx: Transaction, listingIds: string[]): Promise<ListingHistory[]> {
@@ -36,23 +37,30 @@ async function claimHistories(tx: Transaction, listingIds: string[]): Promise<Li
     }));
 }
 
-export default defineJob(SECOND_MS, (context) =>
-  runTransaction(context, async (tx) => {
-    // Two processes working at once would split one burst of matches into two alerts.
-    await sql`SELECT pg_advisory_xact_lock(hashtext('search alerts'))`.execute(tx.db);
-    const pendingEvents = await tx.db
-      .selectFrom('listingPriceEvents')
-      .select('listingId')
-      .where('isPending', '=', true)
-      .orderBy('sequence')
-      .limit(JOB_BATCH_SIZE)
-      .execute();
-    if (pendingEvents.length === 0) return 0;
+/** Returns the number of events that were processed. */
+async function processPendingEvents(tx: Transaction): Promise<number> {
+  // Two processes working at once would split one burst of matches into two alerts.
+  await sql`SELECT pg_advisory_xact_lock(hashtext('search alerts'))`.execute(tx.db);
+  const pendingEvents = await tx.db
+    .selectFrom('listingPriceEvents')
+    .select('listingId')
+    .where('isPending', '=', true)
+    .orderBy('sequence')
+    .limit(EVENT_BATCH_SIZE)
+    .execute();
+  if (pendingEvents.length === 0) return 0;
 
-    const listingIds = pendingEvents.map(({ listingId }) => listingId);
-    const histories = await claimHistories(tx, listingIds);
-    const searches = await findCandidateSearches(tx, histories);
-    for (const chunk of splitIntoChunks(searches)) await sendSearchAlerts(tx, chunk, histories);
-    return pendingEvents.length;
-  }),
+  const listingIds = pendingEvents.map(({ listingId }) => listingId);
+  const histories = await claimHistories(tx, listingIds);
+  const searches = await findCandidateSearches(tx, histories);
+  for (const chunk of splitIntoChunks(searches)) await sendSearchAlerts(tx, chunk, histories);
+  return pendingEvents.length;
+}
+
+// Only a full batch repeats at once, since a run writes one row for each search however many
+// listings match it.
+export default defineJob(
+  SECOND_MS,
+  (context) => runTransaction(context, processPendingEvents),
+  EVENT_BATCH_SIZE,
 );

@@ -21,7 +21,6 @@ export interface SavedSearch {
   userId: string;
   savedQuery: SearchQuery;
   createdAt: Timestamp;
-  lastMatchedAt: Timestamp | null;
   /** Indexes into `histories` of the listings that have all of this search's features. */
   candidateIndexes: number[];
 }
@@ -41,7 +40,7 @@ export async function findCandidateSearches(
     hashes: hashFeatures(getListingFeatures(listing)),
   }));
   const { rows } = await sql<SavedSearch>`
-    SELECT id, user_id, saved_query, created_at, last_matched_at, candidate_indexes
+    SELECT id, user_id, saved_query, created_at, candidate_indexes
     FROM (
       SELECT search.id, json_agg(listing.index) AS candidate_indexes
       FROM json_to_recordset(${JSON.stringify(listings)}) AS listing (index int, hashes int[]),
@@ -60,17 +59,18 @@ export function getNewMatches(search: SavedSearch, histories: ListingHistory[]):
   const query = search.savedQuery;
   const text = parseSearchText(query.q ?? '');
   if (isRefusal(text)) return [];
-  return search.candidateIndexes
-    .flatMap((index) => histories[index] ?? [])
-    .filter(({ listing }) => listing.sellerId !== search.userId)
-    .filter(({ listing }) => matchesSearch(listing, query, text))
-    .flatMap(({ listing, events }) => {
-      const firstEntry = events.find(
-        ({ price, previousPrice, createdAt }) =>
-          createdAt >= search.createdAt &&
-          isInPriceRange(price, query) &&
-          (previousPrice === null || !isInPriceRange(previousPrice, query)),
-      );
-      return firstEntry?.isPending ? { listing, matchedAt: firstEntry.createdAt } : [];
-    });
+  const entersPriceRange = ({ price, previousPrice, createdAt }: Selectable<ListingPriceEvents>) =>
+    createdAt >= search.createdAt &&
+    isInPriceRange(price, query) &&
+    (previousPrice === null || !isInPriceRange(previousPrice, query));
+
+  const matches: SearchMatch[] = [];
+  for (const index of search.candidateIndexes) {
+    const history = histories[index];
+    if (!history || history.listing.sellerId === search.userId) continue;
+    const firstEntry = history.events.find(entersPriceRange);
+    if (firstEntry?.isPending && matchesSearch(history.listing, query, text))
+      matches.push({ listing: history.listing, matchedAt: firstEntry.createdAt });
+  }
+  return matches;
 }

@@ -1,6 +1,5 @@
-import { getDurationMs, SECOND_MS } from '@vanity/core/rules/time';
+import { SECOND_MS } from '@vanity/core/rules/time';
 import { sql } from 'kysely';
-import { getIds, isAnyOf, toRecordSet } from '../../db/expressions.ts';
 import type { Transaction } from '../../db/transaction.ts';
 import { notifyUsers } from '../../steps/notify.ts';
 import {
@@ -13,48 +12,50 @@ import {
 /** Matches that follow each other this closely, such as the rows of an import, share one alert. */
 const MAX_BURST_GAP_MS = 5 * SECOND_MS;
 
-function buildAlert({ id, userId, lastMatchedAt }: SavedSearch, matches: SearchMatch[]) {
-  const [first, ...others] = matches.toSorted((a, b) => getDurationMs(b.matchedAt, a.matchedAt));
-  if (!first) return null;
+function buildAlert({ id, userId }: SavedSearch, matches: SearchMatch[]) {
+  const [firstMatch] = matches;
+  if (!firstMatch) return null;
+  const matchTimes = matches.map(({ matchedAt }) => matchedAt).toSorted();
   return {
-    id,
     userId,
-    number: first.listing,
+    kind: 'search_match' as const,
+    refId: id,
+    number: firstMatch.listing,
     count: matches.length,
-    lastMatchedAt: (others.at(-1) ?? first).matchedAt,
-    continuesBurst:
-      lastMatchedAt !== null && getDurationMs(lastMatchedAt, first.matchedAt) < MAX_BURST_GAP_MS,
+    firstMatchedAt: matchTimes.at(0),
+    lastMatchedAt: matchTimes.at(-1),
   };
 }
 
-/** `id` is the saved search's. */
 type Alert = NonNullable<ReturnType<typeof buildAlert>>;
 
-/** Returns the alerts whose saved search has not been deleted meanwhile. */
-async function recordLastMatches({ db }: Transaction, alerts: Alert[]): Promise<Alert[]> {
-  const { rows } = await sql<{ id: string }>`
-    UPDATE wishlist_items AS search SET last_matched_at = alert.last_matched_at
-    FROM ${toRecordSet('wishlistItems', ['id', 'lastMatchedAt'], alerts)} AS alert
-    WHERE search.id = alert.id AND ${isAnyOf('search.id', getIds(alerts))}
-    RETURNING search.id`.execute(db);
-  const existingIds = new Set(getIds(rows));
-  return alerts.filter(({ id }) => existingIds.has(id));
-}
-
-/** Adds each count to its search's latest unread notification. Returns the ids that had one. */
-async function addToUnreadAlerts({ db }: Transaction, alerts: Alert[]): Promise<Set<string>> {
+/**
+ * Adds each alert to its search's latest unread notification, if both belong to one burst.
+ * Returns the `refId` of each alert that was added.
+ */
+async function mergeIntoUnreadAlerts({ db }: Transaction, alerts: Alert[]): Promise<Set<string>> {
   if (alerts.length === 0) return new Set();
-  const additions = alerts.map(({ id, userId, count }) => ({ id, user_id: userId, count }));
-  const { rows } = await sql<{ id: string }>`
+  const records = alerts.map(({ userId, refId, count, firstMatchedAt, lastMatchedAt }) => ({
+    userId,
+    refId,
+    count,
+    firstMatchedAt,
+    lastMatchedAt,
+  }));
+  const { rows } = await sql<{ refId: string }>`
     UPDATE notifications
-    SET details = details || jsonb_build_object('count', (details -> 'count')::int + alert.count)
-    FROM json_to_recordset(${JSON.stringify(additions)}) AS alert (id text, user_id uuid, count int)
+    SET details = details || jsonb_build_object(
+      'count', (details -> 'count')::int + alert.count, 'lastMatchedAt', "lastMatchedAt")
+    FROM json_to_recordset(${JSON.stringify(records)}) AS alert (
+      "userId" uuid, "refId" text, count int, "firstMatchedAt" timestamptz, "lastMatchedAt" text)
     WHERE notifications.id = (
-      SELECT id FROM notifications
-      WHERE user_id = alert.user_id AND ref_id = alert.id AND NOT read
-      ORDER BY created_at DESC LIMIT 1)
-    RETURNING alert.id`.execute(db);
-  return new Set(getIds(rows));
+        SELECT id FROM notifications
+        WHERE user_id = "userId" AND ref_id = "refId" AND NOT read
+        ORDER BY sequence DESC LIMIT 1)
+      AND "firstMatchedAt" - (details ->> 'lastMatchedAt')::timestamptz
+        < ${MAX_BURST_GAP_MS} * interval '1 millisecond'
+    RETURNING ref_id`.execute(db);
+  return new Set(rows.map(({ refId }) => refId));
 }
 
 export async function sendSearchAlerts(
@@ -62,24 +63,12 @@ export async function sendSearchAlerts(
   searches: SavedSearch[],
   histories: ListingHistory[],
 ): Promise<void> {
-  const alerts = await recordLastMatches(
-    tx,
-    searches.flatMap((search) => buildAlert(search, getNewMatches(search, histories)) ?? []),
+  const alerts = searches.flatMap(
+    (search) => buildAlert(search, getNewMatches(search, histories)) ?? [],
   );
-  const mergedIds = await addToUnreadAlerts(
-    tx,
-    alerts.filter((alert) => alert.continuesBurst),
-  );
+  const mergedRefIds = await mergeIntoUnreadAlerts(tx, alerts);
   await notifyUsers(
     tx,
-    alerts
-      .filter(({ id }) => !mergedIds.has(id))
-      .map(({ id, userId, number, count }) => ({
-        userId,
-        kind: 'search_match',
-        refId: id,
-        number,
-        count,
-      })),
+    alerts.filter(({ refId }) => !mergedRefIds.has(refId)),
   );
 }
