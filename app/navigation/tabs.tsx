@@ -27,7 +27,7 @@ export function Tabs() {
 
   const getOptions = (labelKey: TextKey, icon: IconName, badge?: string) => ({
     tabBarLabel: translate(labelKey),
-    tabBarAccessibilityLabel: badge ? `${translate(labelKey)} (${badge})` : translate(labelKey),
+    tabBarAccessibilityLabel: badge ? `${badge} ${translate(labelKey)}` : translate(labelKey),
     tabBarIcon: ({ focused }: { focused: boolean }) => (
       <Icon name={icon} color={focused ? 'primary' : 'quiet'} />
     ),
