@@ -44,6 +44,7 @@ export function Chip({
           backgroundColor: palette[isSelected ? 'primary' : 'surface'],
           borderColor: palette[isSelected ? 'primary' : 'line'],
         },
+        role === 'tab' && styles.tab,
         isDisabled && styles.disabled,
       ]}
     >
@@ -150,6 +151,7 @@ const styles = StyleSheet.create({
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
   },
+  tab: { flexGrow: 1, maxWidth: 220, paddingHorizontal: 8 },
   label: { fontSize: 14 },
   disabled: { opacity: 0.55 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },

@@ -16,7 +16,7 @@ import { useRequireSignIn } from './require-sign-in.tsx';
 import { Text } from './text.tsx';
 import { Countdown } from './time.tsx';
 
-export const COMPACT_CARD_WIDTH = 165;
+export const COMPACT_CARD_WIDTH = 156;
 export const FULL_CARD_WIDTH = 300;
 
 export function HeartButton({ listingId }: { listingId: string }) {

@@ -19,12 +19,14 @@ interface Props {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Shown beside the title. */
+  headerDetail?: ReactNode;
   /** Buttons that stay visible below the scrolling content. */
   footer?: ReactNode;
 }
 
 /** A bottom sheet on phones and a centred dialog on wide screens. It is open while mounted. */
-export function Sheet({ title, onClose, children, footer }: Props) {
+export function Sheet({ title, onClose, children, headerDetail, footer }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { translate, isRightToLeft } = useTranslator();
@@ -58,6 +60,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             <Text fills variant="heading" role="heading">
               {title}
             </Text>
+            {headerDetail}
             <IconButton icon="close" label={translate('common.close')} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -79,7 +79,10 @@ export function TextField({
           style={[
             styles.input,
             { color: palette.text, textAlign: isRightToLeft ? 'right' : 'left' },
-            isLeftToRight && Boolean(inputProps.value) && styles.leftToRight,
+            // A placeholder is a sentence in the app's language, whatever the direction of the value.
+            inputProps.value
+              ? isLeftToRight && styles.leftToRight
+              : isRightToLeft && styles.rightToLeft,
             style,
           ]}
         />
@@ -133,6 +136,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   leftToRight: { writingDirection: 'ltr' },
+  rightToLeft: { writingDirection: 'rtl' },
   currency: { flexShrink: 0 },
   note: { minHeight: 84 },
 });

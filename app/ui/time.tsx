@@ -31,7 +31,7 @@ export function Countdown({
   variant,
 }: {
   endsAt: Timestamp;
-  variant: 'display' | 'strong' | 'label';
+  variant: 'display' | 'title' | 'strong' | 'label';
 }) {
   const translator = useTranslator();
   const now = useServerNow((time) => {

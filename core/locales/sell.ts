@@ -47,7 +47,7 @@ export const sellTexts = {
     ar: 'لا يملك التطبيق إذن الوصول إلى صورك. يمكنك النشر دون صور.',
   },
   uploading: { en: 'Uploading', ar: 'جارٍ الرفع' },
-  checkFields: { en: 'Check the fields marked in red.', ar: 'راجع الحقول المحددة بالأحمر.' },
+  checkFields: { en: 'Please check: {{labels}}', ar: 'يرجى مراجعة: {{labels}}' },
   saveDraft: { en: 'Save draft', ar: 'حفظ كمسودة' },
   publish: { en: 'Publish', ar: 'نشر' },
   relist: { en: 'Relist', ar: 'إعادة النشر' },

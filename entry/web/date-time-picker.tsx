@@ -8,7 +8,7 @@ const INPUT_STYLE = {
   borderRadius: 12,
   background: 'none',
   colorScheme: 'light dark',
-  fontSize: 16,
+  font: '16px system-ui, sans-serif',
 };
 
 function toLocalInputValue(time: Timestamp): string {

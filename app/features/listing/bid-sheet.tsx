@@ -19,6 +19,7 @@ import { PriceBreakdown } from '../../ui/price-breakdown.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { AmountField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { Countdown } from '../../ui/time.tsx';
 import { getFieldRefusal } from '../../ui/use-form.ts';
 
 const BID_KINDS = ['plain', 'maximum'] as const;
@@ -85,13 +86,16 @@ export function BidSheet({
     action.run({ kind, amount: values.amount });
   }
 
-  const title = translate('auction.placeBid');
+  const sheetProps = {
+    title: translate('auction.placeBid'),
+    headerDetail: listing.endsAt && <Countdown endsAt={listing.endsAt} variant="strong" />,
+    onClose,
+  };
   if (step === 'confirmingLarge' && values) {
     return (
       // The confirming button is not where the first one was, so a double tap cannot press both.
       <Sheet
-        title={title}
-        onClose={onClose}
+        {...sheetProps}
         footer={
           <Button
             grow={1}
@@ -116,8 +120,7 @@ export function BidSheet({
   }
   return (
     <Sheet
-      title={title}
-      onClose={onClose}
+      {...sheetProps}
       footer={
         <WriteButton
           grow={1}

@@ -145,6 +145,7 @@ export function ListingScreen({ route }: ScreenProps<'Listing'>) {
   return (
     <Screen
       title={describeNumber(listing)}
+      headerContent={<Row fills />}
       headerActions={
         isPublic && (
           <>

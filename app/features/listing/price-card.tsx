@@ -4,6 +4,7 @@ import { ANTI_SNIPING_EXTENSION_MS, ANTI_SNIPING_WINDOW_MS } from '@vanity/core/
 import { checkIsAvailable, getShownPrice } from '@vanity/core/rules/listings';
 import { addDuration, MINUTE_MS, type Timestamp } from '@vanity/core/rules/time';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTranslator } from '../../state/preferences.ts';
 import { useServerNowUntil } from '../../state/server-time.ts';
 import { Card, Column, Row } from '../../ui/layout.tsx';
@@ -11,6 +12,8 @@ import { ListingStatusTag } from '../../ui/listing-card.tsx';
 import { Notice, Tag } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Countdown } from '../../ui/time.tsx';
+
+const SMALL_PHONE_WIDTH = 360;
 
 function BidderStatus({
   listing: { viewer, reserveMet, reserve, holdKind },
@@ -73,6 +76,7 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
   const availabilityRefusal = checkIsAvailable(listing, useServerNowUntil(endsAt));
   const isOpen = availabilityRefusal === null;
   const price = getShownPrice(listing);
+  const figureVariant = useWindowDimensions().width < SMALL_PHONE_WIDTH ? 'title' : 'display';
   const bidLabel = translate(listing.highBid ? 'auction.highestBid' : 'sell.startBid');
   return (
     <Card>
@@ -81,16 +85,17 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
           <Text variant="caption">
             {listing.saleMode === 'fixed' ? translate('sell.price') : bidLabel}
           </Text>
-          <Text variant="display" testID="current-price">
+          <Text variant={figureVariant} testID="current-price">
             {price ? formatMoney(price) : translate('listing.noPrice')}
           </Text>
         </Column>
         {isOpen && endsAt !== null && (
-          <Column gap={0}>
+          <Column gap={0} style={{ flexGrow: 1 }}>
+            {' '}
             <Text variant="caption" align="end">
               {translate('auction.endsIn')}
             </Text>
-            <Countdown endsAt={endsAt} variant="display" />
+            <Countdown endsAt={endsAt} variant={figureVariant} />
           </Column>
         )}
         <ListingStatusTag listing={listing} />

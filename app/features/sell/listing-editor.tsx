@@ -26,17 +26,18 @@ import { Text } from '../../ui/text.tsx';
 import { PhotosField } from './photos-field.tsx';
 import { SaleTermsFields } from './sale-terms-fields.tsx';
 
-const FORM_FIELDS = [
-  'type',
-  'value',
-  'plateCode',
-  'price',
-  'startBid',
-  'reserve',
-  'minIncrement',
-  'endsAt',
-  'description',
-];
+const FIELD_LABEL_KEYS = {
+  type: 'number.type',
+  plateCode: 'number.plateCode',
+  value: 'number.value',
+  price: 'sell.price',
+  startBid: 'sell.startBid',
+  endsAt: 'sell.auctionEnd',
+  reserve: 'sell.reserve',
+  minIncrement: 'sell.minIncrement',
+  description: 'sell.description',
+} as const;
+const FORM_FIELDS = Object.keys(FIELD_LABEL_KEYS);
 
 interface Props {
   /** The valtio proxy that the form edits. */
@@ -117,6 +118,9 @@ export function ListingEditor({ storedDraft, listing, onFinish }: Props) {
     serverRefusal?.field && FORM_FIELDS.includes(serverRefusal.field)
       ? { [serverRefusal.field]: serverRefusal }
       : localRefusals;
+  const refusedLabels = Object.entries(FIELD_LABEL_KEYS).flatMap(([field, key]) =>
+    field in refusals ? translate(key) : [],
+  );
   const submitLabel = translate(status === 'expired' ? 'sell.relist' : 'sell.publish');
   return (
     <Screen
@@ -130,9 +134,11 @@ export function ListingEditor({ storedDraft, listing, onFinish }: Props) {
       footer={
         <>
           <ActionFeedback action={submitAction} fields={FORM_FIELDS} />
-          {Object.keys(refusals).length > 0 && (
+          {refusedLabels.length > 0 && (
             <Text variant="caption" color="urgent" align="center">
-              {translate('sell.checkFields')}
+              {translate('sell.checkFields', {
+                labels: refusedLabels.join(translate('common.listSeparator')),
+              })}
             </Text>
           )}
           <Row gap={10}>

@@ -32,7 +32,8 @@ export function StockCard({ listing, selection }: Props) {
         onPress={selection?.toggle ?? (() => navigation.navigate('Listing', { id: listing.id }))}
       >
         <Column gap={8} style={styles.content}>
-          <Row>
+          <Row wraps>
+            {' '}
             {selection && (
               <Icon
                 name={selection.isSelected ? 'selected' : 'unselected'}
@@ -40,7 +41,7 @@ export function StockCard({ listing, selection }: Props) {
               />
             )}
             <NumberPlate number={listing} width={140} />
-            <Column fills gap={0}>
+            <Column gap={0} style={styles.price}>
               {listing.highBid !== null && listing.price === null && (
                 <Text variant="caption" align="end">
                   {translate('auction.highestBid')}
@@ -84,5 +85,6 @@ export function StockCard({ listing, selection }: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  price: { flexGrow: 1 },
   content: { padding: 14, paddingBottom: 8 },
 });
