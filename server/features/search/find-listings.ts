@@ -10,13 +10,7 @@ import { selectListings, type ListingRow } from '../../db/listing-rows.ts';
 import { decodeCursor, toPage } from '../../db/pagination.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { buildExactCondition, buildSearchCondition } from '../../db/search-condition.ts';
-import {
-  planCommonMatches,
-  planLookup,
-  planRareMatches,
-  type PageRequest,
-  type Plan,
-} from './search-plans.ts';
+import { planLookup, planPage, type PageRequest, type Plan } from './search-plans.ts';
 import { SORT_ORDERS } from './sort-orders.ts';
 
 const OPEN_MASK_TIMEOUT_MS = 2000;
@@ -33,8 +27,7 @@ function fetchRows(context: Context, request: PageRequest, plan: Plan): Promise<
 }
 
 function findRows(context: Context, request: PageRequest): Promise<ListingRow[]> {
-  const plan: Plan = sql`coalesce(${planCommonMatches(request)}, ${planRareMatches(request)})`;
-  return fetchRows(context, request, plan);
+  return fetchRows(context, request, planPage(request));
 }
 
 async function findPage(

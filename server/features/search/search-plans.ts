@@ -27,11 +27,13 @@ export type Plan = RawBuilder<string[] | null>;
 
 // Budgets are multiples of `rowCount`. A table row costs about as much as 25 index entries.
 const SORT_SCAN_BUDGET = 500;
-const TOKEN_SCAN_BUDGET = 50;
+const TOKEN_SCAN_BUDGET = 25;
 /** Lower, because the sort scan that follows it covers only one price band. */
 const BAND_TOKEN_SCAN_BUDGET = 15;
 /** A sort scan starts only if this share of its budget finds the same share of the page. */
 const SORT_SAMPLE_SHARE = 0.125;
+/** A term that constrains this many digits usually has too few matches for a sort scan. */
+const MIN_SELECTIVE_DIGIT_COUNT = 3;
 
 /** The columns that a search condition reads. Each sort index includes them. */
 const FILTER_COLUMNS = sql`type, sale_mode, owner_verified, value, shown_price, patterns, plate_code, region`;
@@ -158,4 +160,20 @@ export function planRareMatches(request: PageRequest): Plan {
     TOKEN_SCAN_BUDGET,
   );
   return sql`(coalesce(${tokenScan}, ${scanSortIndex(request, [], null)}) || ${otherMatches})`;
+}
+
+/** Counts the typed digits, and the letters that repeat an earlier one. */
+function countConstrainedDigits({ term }: SearchText): number {
+  if (term?.kind !== 'mask') return term?.digits.length ?? 0;
+  return term.mask.replace(/[?*]/g, '').length - new Set(term.mask.match(/[XYZ]/g)).size;
+}
+
+/** Combines the plans in the order that is likely to be fastest. Never NULL. */
+export function planPage(request: PageRequest): Plan {
+  // A request for a later page suggests that the search has many matches.
+  const expectsFewMatches =
+    !request.after && countConstrainedDigits(request.text) >= MIN_SELECTIVE_DIGIT_COUNT;
+  return expectsFewMatches
+    ? planRareMatches(request)
+    : sql`coalesce(${planCommonMatches(request)}, ${planRareMatches(request)})`;
 }
