@@ -91,7 +91,6 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
         </Column>
         {isOpen && endsAt !== null && (
           <Column gap={0} style={{ flexGrow: 1 }}>
-            {' '}
             <Text variant="caption" align="end">
               {translate('auction.endsIn')}
             </Text>

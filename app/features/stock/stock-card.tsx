@@ -33,7 +33,6 @@ export function StockCard({ listing, selection }: Props) {
       >
         <Column gap={8} style={styles.content}>
           <Row wraps>
-            {' '}
             {selection && (
               <Icon
                 name={selection.isSelected ? 'selected' : 'unselected'}
