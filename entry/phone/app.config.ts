@@ -9,12 +9,14 @@ const STORE_BUILD_SETTINGS = [
   'EAS_PROJECT_ID',
 ];
 
-/** Libraries declare these, but the app uses the system pickers and never the camera or biometrics. */
+/**
+ * Libraries declare these, but the app uses the system pickers and never the camera or biometrics.
+ * WRITE_EXTERNAL_STORAGE is not listed, because the crop picker requires it up to Android 10.
+ */
 const UNUSED_ANDROID_PERMISSIONS = [
   'CAMERA',
   'RECORD_AUDIO',
   'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',

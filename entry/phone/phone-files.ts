@@ -3,9 +3,16 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 
 const MAX_PHOTO_DIMENSION = 2400;
+const JPEG_QUALITY = 0.85;
+
+// iOS fits the crop within this size, whose default is 200 pixels. Android would stretch it to fill.
+const CROP_SIZE = Platform.select({
+  ios: { width: MAX_PHOTO_DIMENSION, height: MAX_PHOTO_DIMENSION * 0.75 },
+});
 
 /** A handle is a file name, because iOS moves the app's directory on each update. */
 function getStoredFile(handle: string): File {
@@ -30,9 +37,10 @@ export const phoneFiles: DeviceFiles = {
         mediaType: 'photo',
         cropping: true,
         freeStyleCropEnabled: true,
-        // Without a size, the iOS cropper scales its result down to 200 pixels.
-        width: MAX_PHOTO_DIMENSION,
-        height: MAX_PHOTO_DIMENSION * 0.75,
+        ...CROP_SIZE,
+        compressImageMaxWidth: MAX_PHOTO_DIMENSION,
+        compressImageMaxHeight: MAX_PHOTO_DIMENSION,
+        compressImageQuality: JPEG_QUALITY,
         forceJpg: true,
       });
       return await storeFile(image.path, 'photo.jpg', image.mime);

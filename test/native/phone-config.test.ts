@@ -64,14 +64,18 @@ test('iOS asks only for the photo library, in both languages', async () => {
   expect(arabicStrings).toMatch(/NSPhotoLibraryUsageDescription"? = "\p{Script=Arabic}/u);
 });
 
-test('Android asks only for the network and vibration', async () => {
+test("Android asks only for the network, vibration and the crop picker's storage", async () => {
   const manifest = await readProjectFile('android/app/src/main/AndroidManifest.xml');
 
   const keptPermissions = [...manifest.matchAll(/<uses-permission android:name="([\w.]+)"[^>]*>/g)]
     .filter(([element]) => !element.includes('tools:node="remove"'))
     .map(([, name]) => name);
 
-  expect(keptPermissions).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
+  expect(keptPermissions).toEqual([
+    'android.permission.INTERNET',
+    'android.permission.VIBRATE',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+  ]);
 });
 
 test('Android allows a right-to-left layout', async () => {
