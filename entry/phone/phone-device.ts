@@ -5,12 +5,12 @@ import type { Locale } from '@vanity/core/locales/catalog';
 import { createRaygunReporter } from '@vanity/entry-shared/raygun-reporter';
 import { reloadAppAsync } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { I18nManager, Share } from 'react-native';
 import { DateTimePicker } from './date-time-picker.tsx';
 import { PaymentPage } from './payment-page.tsx';
 import { phoneFiles } from './phone-files.ts';
 import { phonePush } from './phone-push.ts';
+import { secureStorage } from './secure-storage.ts';
 
 const RELOADED_LOCALE_KEY = 'reloaded-locale';
 const CRASH_REPORT_TIMEOUT_MS = 2000;
@@ -28,18 +28,15 @@ async function applyLocale(locale: Locale): Promise<void> {
 }
 
 export function createPhoneDevice(serverUrl: string, raygunApiKey: string | undefined): Device {
-  // NetInfo probes a third party's address unless it is given one.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/v1/health`,
-    reachabilityTest: async ({ status }) => status === 200,
-  });
+  // On iOS, NetInfo polls a URL to compute `isInternetReachable`, which the app does not read.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     serverUrl,
     preferredLocale: new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('ar')
       ? 'ar'
       : 'en',
     storage: AsyncStorage,
-    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    secureStorage,
     files: phoneFiles,
     push: phonePush,
     PaymentPage,
