@@ -40,6 +40,8 @@ export function Tabs() {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        // Scaled labels overflow TAB_BAR_HEIGHT. This is already the default on iOS.
+        tabBarAllowFontScaling: false,
         tabBarPosition: hasSideBar ? sideBarPosition : 'bottom',
         tabBarLabelPosition: hasSideBar ? 'beside-icon' : 'below-icon',
         tabBarActiveTintColor: palette.primary,

@@ -86,11 +86,14 @@ export function Screen({
   const inertProps = { inert: !useIsFocused() && Platform.OS === 'web' };
   const column = getColumnStyle(isWide);
   const bottomInset = isTab ? 0 : insets.bottom;
+  const footerPadding = Math.max(GAP, bottomInset);
 
   return (
     <KeyboardAvoidingView
       {...inertProps}
       behavior="padding"
+      // The keyboard covers the bottom inset, so only GAP remains above it.
+      keyboardVerticalOffset={GAP - footerPadding}
       style={[styles.screen, { backgroundColor: palette.background, paddingTop: insets.top }]}
     >
       <ConnectionBanner />
@@ -138,7 +141,7 @@ export function Screen({
             {
               backgroundColor: palette.surface,
               borderColor: palette.line,
-              paddingBottom: Math.max(GAP, bottomInset),
+              paddingBottom: footerPadding,
             },
           ]}
         >

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -31,17 +33,23 @@ export function Sheet({ title, onClose, children, headerDetail, footer }: Props)
   const insets = useSafeAreaInsets();
   const { translate, isRightToLeft } = useTranslator();
   const isWide = useWindowDimensions().width > READING_WIDTH;
+  const [isPresented, setIsPresented] = useState(false);
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS cannot present or dismiss another modal during this one's dismissal animation.
+      animationType={Platform.OS === 'ios' && isPresented ? 'none' : 'fade'}
+      onShow={() => setIsPresented(true)}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.overlay,
           isWide && styles.wideOverlay,

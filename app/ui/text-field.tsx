@@ -117,7 +117,16 @@ export function AmountField(props: TextFieldProps) {
 }
 
 export function NoteField(props: TextFieldProps) {
-  return <TextField multiline textAlignVertical="top" style={styles.note} {...props} />;
+  // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+  return (
+    <TextField
+      multiline
+      scrollEnabled={false}
+      textAlignVertical="top"
+      style={styles.note}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
@@ -32,28 +32,32 @@ export function ToastHost() {
     toast?.onOpen?.();
   }
 
-  if (!toast) return null;
+  // The overlay stays mounted, because it ignores a keyboard that opened before it mounted.
   return (
-    <View style={[styles.wrapper, { bottom: bottom + BOTTOM_CLEARANCE }]}>
-      <Row gap={0} style={[styles.toast, { backgroundColor: palette.text }]}>
-        <View role="alert" style={styles.message}>
-          <Text color="background">{toast.text}</Text>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {toast && (
+        <View style={[styles.wrapper, { marginBottom: bottom + BOTTOM_CLEARANCE }]}>
+          <Row gap={0} style={[styles.toast, { backgroundColor: palette.text }]}>
+            <View role="alert" style={styles.message}>
+              <Text color="background">{toast.text}</Text>
+            </View>
+            {toast.onOpen && (
+              <TouchableRipple role="button" onPress={openSubject} style={styles.button}>
+                <Text variant="strong" color="background">
+                  {translate('common.open')}
+                </Text>
+              </TouchableRipple>
+            )}
+          </Row>
         </View>
-        {toast.onOpen && (
-          <TouchableRipple role="button" onPress={openSubject} style={styles.button}>
-            <Text variant="strong" color="background">
-              {translate('common.open')}
-            </Text>
-          </TouchableRipple>
-        )}
-      </Row>
-    </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   wrapper: {
-    position: 'absolute',
     alignSelf: 'center',
     width: '100%',
     maxWidth: 480,

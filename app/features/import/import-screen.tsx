@@ -56,6 +56,7 @@ export const ImportScreen = withCurrentUser('stock.importTitle', function Import
         onChangeText={setPastedText}
         autoCapitalize="none"
         autoCorrect={false}
+        scrollEnabled
         style={{ height: 160 }}
       />
     </Screen>
