@@ -3,6 +3,7 @@ import { SECOND_MS } from '@vanity/core/rules/time';
 import { subscribeKey } from 'valtio/utils';
 import { connection } from '../state/connection.ts';
 import { getDevice } from '../state/current-device.ts';
+import { subscribeToForeground } from '../state/foreground.ts';
 import { session } from '../state/session.ts';
 
 const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
@@ -95,6 +96,10 @@ export function openLiveChannel(): () => void {
     // An empty token detaches the socket from the previous user.
     subscribeKey(session, 'token', (token) => sendFrame({ type: 'auth', token: token ?? '' })),
     subscribeKey(connection, 'isOnline', (isOnline) => (isOnline ? openSocket() : handleFailure())),
+    // A suspended app can lose its connection, which the heartbeat detects only after its timeout.
+    subscribeToForeground((isInForeground) => {
+      if (isInForeground && connection.isOnline) openSocket();
+    }),
   ];
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();

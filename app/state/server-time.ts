@@ -1,6 +1,7 @@
 import { DAY_MS, getDurationMs, toTimestamp, type Timestamp } from '@vanity/core/rules/time';
 import { useEffect, useReducer } from 'react';
 import { proxy, useSnapshot } from 'valtio';
+import { useIsInForeground } from './foreground.ts';
 
 export const serverClock = proxy({ offsetMs: 0 });
 
@@ -20,6 +21,8 @@ export function observeServerTime(serverTime: Timestamp, sentAtMs: number): void
 /** Returns the server's time, and renders the caller again after `getDelayMs(now)`, unless that is null. */
 export function useServerNow(getDelayMs: (now: Timestamp) => number | null): Timestamp {
   const { offsetMs } = useSnapshot(serverClock);
+  // Android's timers exclude the time in deep sleep, so the timer restarts when the app resumes.
+  const isInForeground = useIsInForeground();
   const [tickCount, recordTick] = useReducer((count: number) => count + 1, 0);
   const now = getServerNow();
   const delayMs = getDelayMs(now);
@@ -28,7 +31,7 @@ export function useServerNow(getDelayMs: (now: Timestamp) => number | null): Tim
     // Timers overflow above 24 days.
     const timer = setTimeout(recordTick, Math.min(delayMs, DAY_MS));
     return () => clearTimeout(timer);
-  }, [delayMs, offsetMs, tickCount]);
+  }, [delayMs, offsetMs, tickCount, isInForeground]);
   return now;
 }
 

@@ -8,6 +8,7 @@ import { useApiQuery, usePagedQuery } from '../../api/queries.ts';
 import { invalidateEndpoints } from '../../api/query-client.ts';
 import { useAppNavigation, type UserScreenProps } from '../../navigation/routes.ts';
 import type { OutgoingMessage } from '../../state/chat-drafts.ts';
+import { useIsInForeground } from '../../state/foreground.ts';
 import { useTranslator } from '../../state/preferences.ts';
 import { Button, WriteButton } from '../../ui/button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -93,7 +94,10 @@ function OutgoingBubble({ message }: { message: OutgoingMessage }) {
 }
 
 function useMarkAsRead(conversation: Conversation | undefined): void {
-  const unreadConversationId = useIsFocused() && conversation?.unreadCount ? conversation.id : null;
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const unreadConversationId =
+    isFocused && isInForeground && conversation?.unreadCount ? conversation.id : null;
   const lastMessageId = conversation?.lastMessage?.id;
   useEffect(() => {
     if (!unreadConversationId) return;
