@@ -72,11 +72,13 @@ export function createApp(device: Device): ComponentType {
     const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
     const [isRestored, setIsRestored] = useState(false);
     useEffect(() => void restoration.finally(() => setIsRestored(true)), []);
+    // The native splash screen is hidden when the first view mounts.
+    if (!isRestored) return null;
     return (
       <QueryClientProvider client={queryClient}>
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
-          {isRestored && <AppContent />}
+          <AppContent />
         </PaperProvider>
       </QueryClientProvider>
     );

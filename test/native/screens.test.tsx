@@ -67,6 +67,16 @@ test.each(Object.entries(scenarios))('%s renders its data', async (_name, scenar
   expect(device.reportError).not.toHaveBeenCalled();
 });
 
+test('no view mounts before the stored state is restored', async () => {
+  const device = createTestDevice({ serverUrl, locale: translator.locale });
+  device.storage.getItem = () => new Promise(() => {});
+  const App = createApp(device);
+
+  await render(<App />);
+
+  expect(screen.container.children).toEqual([]);
+});
+
 test('choosing Arabic on first launch applies its direction', async () => {
   const device = await openApp(scenarios['account-guest'], null);
 
