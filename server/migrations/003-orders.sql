@@ -69,7 +69,8 @@ CREATE INDEX orders_payout_due ON orders (seller_id, payout_due_at) WHERE status
 CREATE INDEX orders_payout_disputed ON orders (seller_id) WHERE status = 'completed' AND is_disputed;
 CREATE INDEX orders_disputed ON orders (sequence) WHERE is_disputed;
 CREATE INDEX orders_bank_transfers ON orders (sequence)
-  WHERE status = 'pending_payment' AND bank_transfer_status IN ('awaiting_funds', 'reported');
+  WHERE bank_transfer_status = 'reported'
+    OR (bank_transfer_status = 'awaiting_funds' AND status = 'pending_payment');
 
 ALTER TABLE listings ADD FOREIGN KEY (hold_order_id) REFERENCES orders;
 

@@ -78,7 +78,7 @@ export function BankTransferQueue() {
               })
             }
           />
-          {order.status === 'pending_payment' && order.bankTransferStatus === 'reported' && (
+          {order.bankTransferStatus === 'reported' && (
             <DecisionButton
               id={order.id}
               endpoint="POST /v1/moderation/orders/:id/reject-bank-transfer"

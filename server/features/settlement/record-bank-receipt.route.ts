@@ -2,7 +2,7 @@ import { hasBankInstructions } from '@vanity/core/rules/orders';
 import { defineTransactionRoute } from '../../define.ts';
 import { lockOrderForDecision } from '../../steps/moderation-log.ts';
 import { settleBankReceipt } from '../../steps/settle-payment.ts';
-import { getResumedDeadline, requestRemainingPayment } from './request-remaining-payment.ts';
+import { endTransferReview, getResumedDeadline } from './end-transfer-review.ts';
 
 export default defineTransactionRoute(
   'POST /v1/moderation/orders/:id/bank-receipts',
@@ -14,8 +14,8 @@ export default defineTransactionRoute(
     });
     await settleBankReceipt(tx, locked, body);
     // A buyer is asked for more money only while the number is held for them.
-    if (locked.order.status === 'pending_payment' && hasBankInstructions(locked.order))
-      await requestRemainingPayment(tx, locked, getResumedDeadline(tx, locked.order));
+    if (hasBankInstructions(locked.order))
+      await endTransferReview(tx, locked, getResumedDeadline(tx, locked.order));
     return {};
   },
 );

@@ -2,7 +2,7 @@ import { RefusalError } from '@vanity/core/rules/refusal';
 import { defineTransactionRoute } from '../../define.ts';
 import { lockOrderForDecision } from '../../steps/moderation-log.ts';
 import { updateOrder } from '../../steps/order-writes.ts';
-import { getResumedDeadline, requestRemainingPayment } from './request-remaining-payment.ts';
+import { endTransferReview, getResumedDeadline } from './end-transfer-review.ts';
 
 export default defineTransactionRoute(
   'POST /v1/moderation/orders/:id/reject-bank-transfer',
@@ -13,14 +13,13 @@ export default defineTransactionRoute(
       reason: body.reason,
     });
     const { order } = locked;
-    if (order.status !== 'pending_payment' || order.bankTransferStatus !== 'reported')
-      throw new RefusalError('already_done');
+    if (order.bankTransferStatus !== 'reported') throw new RefusalError('already_done');
     // Only the first rejected report postpones the deadline, or false ones could hold a number forever.
     const paymentDueAt = order.hasRejectedReport
       ? order.paymentDueAt
       : getResumedDeadline(tx, order);
     await updateOrder(tx, order, { hasRejectedReport: true });
-    await requestRemainingPayment(tx, locked, paymentDueAt);
+    await endTransferReview(tx, locked, paymentDueAt);
     return {};
   },
 );

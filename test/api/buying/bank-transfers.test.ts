@@ -18,6 +18,7 @@ import {
   startBankTransfer,
   startCardPayment,
 } from '../../support/payments.ts';
+import { submitDecision } from '../../support/user-actions.ts';
 
 const marketplace = setUpPaymentMarketplace({ cardLimit: '500000.00' });
 
@@ -112,6 +113,38 @@ describe('a reported transfer', () => {
       status: 'pending_payment',
       reportedReference: 'FT123',
     });
+  });
+
+  test('leaves the queue when its receipt pays the order', async () => {
+    const { moderator, order } = await createReportedSale();
+
+    await recordBankReceipt(moderator, order, order.total);
+
+    expect(await findQueueItem(moderator, 'bank-transfers', order.id)).toBeUndefined();
+  });
+
+  test('stays in the queue when moderation cancels its order', async () => {
+    const { moderator, listing, order } = await createReportedSale();
+
+    await submitDecision(moderator, 'listings/:id/hide', listing);
+
+    expect(await findQueueItem(moderator, 'bank-transfers', order.id)).toMatchObject({
+      status: 'cancelled',
+      reportedReference: 'FT123',
+    });
+  });
+
+  test.each([
+    ['received', (moderator, order) => recordBankReceipt(moderator, order, order.total)],
+    ['rejected', (moderator, order) => decideOrder(moderator, order, 'reject-bank-transfer')],
+  ])('of a cancelled order leaves the queue once it is %s', async (_outcome, decideTransfer) => {
+    const { buyer, moderator, listing, order } = await createReportedSale();
+    await submitDecision(moderator, 'listings/:id/hide', listing);
+
+    await decideTransfer(moderator, order);
+
+    expect(await findQueueItem(moderator, 'bank-transfers', order.id)).toBeUndefined();
+    expect(await getNotificationKinds(buyer)).not.toContain('bank_transfer_incomplete');
   });
 
   test('that is rejected resumes the deadline with the time that was left', async () => {

@@ -11,8 +11,8 @@ export function getResumedDeadline(tx: Transaction, order: OrderRow): Timestamp 
   return addDuration(order.paymentDueAt, pauseDurationMs);
 }
 
-/** Ends the review of a reported transfer, and tells the buyer what is due by `paymentDueAt`. */
-export async function requestRemainingPayment(
+/** Clears a reported transfer. If the order is still unpaid, tells the buyer what is due. */
+export async function endTransferReview(
   tx: Transaction,
   { order, listing }: LockedOrder,
   paymentDueAt: Timestamp,
@@ -23,6 +23,7 @@ export async function requestRemainingPayment(
     reportedReference: null,
     paymentDueAt,
   });
+  if (order.status !== 'pending_payment') return;
   const amount = await getAmountDue(tx, order);
   await notifyUsers(tx, [
     {
