@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { buyListing, getRefusal, placeBid, setMaxBid } from '../support/marketplace.ts';
+import { SELLER_IBAN } from '../support/payments.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
 
 const MOBILE = { type: 'mobile', value: '0507777777', plateCode: null, region: null };
@@ -49,6 +50,15 @@ describe('with a verified contact required', () => {
     await verifyEmail(user);
 
     expect(await performAction(user)).toHaveProperty('id');
+  });
+
+  test('whoever signs up with an address that is not theirs cannot set its IBAN', async () => {
+    const { call } = await marketplace.createUser();
+    const body = { iban: SELLER_IBAN, accountName: 'Test user' };
+
+    expect(await getRefusal(call('PUT /v1/me/iban', { body }))).toMatchObject({
+      code: 'verification_required',
+    });
   });
 
   test('saving a draft needs no confirmation', async () => {
