@@ -1,6 +1,5 @@
 import type { Selectable } from 'kysely';
 import type { Context } from '../context.ts';
-import { isAnyOf } from './expressions.ts';
 import type { Listings } from './row-types.ts';
 
 /** Every column except those that exist only for search indexes. */
@@ -66,17 +65,4 @@ export function selectNumberHolders(context: Context) {
   return selectListings(context).where((eb) =>
     eb.or([eb('status', '=', 'active'), eb.ref('isInTransfer')]),
   );
-}
-
-export async function findListedNumberKeys(
-  context: Context,
-  numberKeys: string[],
-): Promise<Set<string>> {
-  if (numberKeys.length === 0) return new Set();
-  const rows = await selectNumberHolders(context)
-    .clearSelect()
-    .select('numberKey')
-    .where(isAnyOf('numberKey', numberKeys))
-    .execute();
-  return new Set(rows.map((row) => row.numberKey));
 }

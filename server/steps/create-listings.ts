@@ -68,10 +68,10 @@ export async function createListings(
   const results = inputs.map((input) => buildListing(tx, seller, input, shouldPublish));
   const listings = results.filter((result): result is ListingRow => !isRefusal(result));
   const publishedKeys = shouldPublish ? listings.map(({ numberKey }) => numberKey) : [];
-  const { verifiedKeys, reservedKeys } = await beginPublication(tx, seller, publishedKeys);
+  const { verifiedKeys, takenKeys } = await beginPublication(tx, seller, publishedKeys);
   for (const listing of listings) listing.ownerVerified = verifiedKeys.has(listing.numberKey);
-  const unreservedListings = listings.filter(({ numberKey }) => !reservedKeys.has(numberKey));
-  const insertedIds = await insertListings(tx, unreservedListings);
+  const availableListings = listings.filter(({ numberKey }) => !takenKeys.has(numberKey));
+  const insertedIds = await insertListings(tx, availableListings);
   for (const listing of listings) {
     if (listing.photos.length > 0 && insertedIds.has(listing.id)) await attachPhotos(tx, listing);
   }

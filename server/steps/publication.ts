@@ -6,6 +6,7 @@ import { toAccountPhone } from '@vanity/core/rules/phone';
 import { assertAllowed, type Refusal } from '@vanity/core/rules/refusal';
 import { addDuration, type Timestamp } from '@vanity/core/rules/time';
 import { isAnyOf } from '../db/expressions.ts';
+import { selectNumberHolders } from '../db/listing-rows.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { UserRow } from '../views/users.ts';
 import { checkContactVerified } from './account-checks.ts';
@@ -37,21 +38,28 @@ export function checkCanPublishNumber(
 interface NumberOwnership {
   /** The number keys that the seller has proved they own. */
   verifiedKeys: Set<string>;
-  /** The number keys that an upheld claim reserves for another user. */
-  reservedKeys: Set<string>;
+  /** The number keys that are listed, or that an upheld claim reserves for another user. */
+  takenKeys: Set<string>;
 }
 
-/** Records that a locked seller is publishing, and returns the proofs that affect `numberKeys`. */
-export async function beginPublication(
+/** Every path that makes a listing active must consult this. */
+export async function findNumberOwnership(
   tx: Transaction,
-  seller: UserRow,
+  sellerId: string,
   numberKeys: string[],
 ): Promise<NumberOwnership> {
-  const ownership: NumberOwnership = { verifiedKeys: new Set(), reservedKeys: new Set() };
+  const ownership: NumberOwnership = { verifiedKeys: new Set(), takenKeys: new Set() };
   if (numberKeys.length === 0) return ownership;
-  assertAllowed(checkContactVerified(tx, seller));
+
+  // A claim replaces a listing with a reservation. Reading in this order sees at least one of them.
+  const listings = await selectNumberHolders(tx)
+    .clearSelect()
+    .select('numberKey')
+    .where(isAnyOf('numberKey', numberKeys))
+    .execute();
+  for (const { numberKey } of listings) ownership.takenKeys.add(numberKey);
+
   const now = tx.getNow();
-  await tx.db.updateTable('users').set({ lastListedAt: now }).where('id', '=', seller.id).execute();
   const proofs = await tx.db
     .selectFrom('verifiedOwners')
     .select(['numberKey', 'userId', 'reservedUntil'])
@@ -59,8 +67,22 @@ export async function beginPublication(
     .where('expiresAt', '>', now)
     .execute();
   for (const { numberKey, userId, reservedUntil } of proofs) {
-    if (userId === seller.id) ownership.verifiedKeys.add(numberKey);
-    else if (reservedUntil !== null && now < reservedUntil) ownership.reservedKeys.add(numberKey);
+    if (userId === sellerId) ownership.verifiedKeys.add(numberKey);
+    else if (reservedUntil !== null && now < reservedUntil) ownership.takenKeys.add(numberKey);
   }
   return ownership;
+}
+
+/** Records that a locked seller is publishing, and returns the ownership of `numberKeys`. */
+export async function beginPublication(
+  tx: Transaction,
+  seller: UserRow,
+  numberKeys: string[],
+): Promise<NumberOwnership> {
+  if (numberKeys.length > 0) {
+    assertAllowed(checkContactVerified(tx, seller));
+    const lastListedAt = tx.getNow();
+    await tx.db.updateTable('users').set({ lastListedAt }).where('id', '=', seller.id).execute();
+  }
+  return findNumberOwnership(tx, seller.id, numberKeys);
 }

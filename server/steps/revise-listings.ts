@@ -2,7 +2,7 @@ import type { ListingInput } from '@vanity/core/forms/listing-form';
 import { decideRevision, type Activation } from '@vanity/core/forms/listing-revision';
 import { isRefusal, type Refusal } from '@vanity/core/rules/refusal';
 import { LISTING_TRANSITIONS } from '@vanity/core/rules/transitions';
-import { findListedNumberKeys, type ListingRow } from '../db/listing-rows.ts';
+import type { ListingRow } from '../db/listing-rows.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { UserRow } from '../views/users.ts';
 import { cancelPendingOrders } from './cancel-orders.ts';
@@ -75,16 +75,15 @@ export async function reviseListings(
 ): Promise<(ListingRow | Refusal)[]> {
   const plans = revisions.map((revision) => planRevision(tx, seller, revision));
   const activatedKeys = plans.flatMap((plan) => (isRefusal(plan) ? [] : (plan.activatedKey ?? [])));
-  const { verifiedKeys, reservedKeys } = await beginPublication(tx, seller, activatedKeys);
-  const listedKeys = await findListedNumberKeys(tx, activatedKeys);
+  const { verifiedKeys, takenKeys } = await beginPublication(tx, seller, activatedKeys);
 
   const accepted: PlannedRevision[] = [];
   const results = plans.map((plan): ListingRow | Refusal => {
     if (isRefusal(plan)) return plan;
     if (plan.activatedKey !== null) {
-      if (listedKeys.has(plan.activatedKey) || reservedKeys.has(plan.activatedKey))
+      if (takenKeys.has(plan.activatedKey))
         return { code: 'number_already_listed', field: 'value' };
-      listedKeys.add(plan.activatedKey);
+      takenKeys.add(plan.activatedKey);
       plan.changes.ownerVerified = verifiedKeys.has(plan.activatedKey);
     }
     accepted.push(plan);

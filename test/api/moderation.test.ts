@@ -87,6 +87,16 @@ describe('reports', () => {
     expect(await listEntries('reports', seller)).toEqual([]);
   });
 
+  test('a moderator who bid on a listing cannot dismiss its report', async () => {
+    const auction = await marketplace.publishAuction(seller);
+    await placeBid(moderator, auction, '10000');
+    const report = await createReport(buyer, 'listing', auction);
+
+    expect(
+      await getRefusal(submitDecision(moderator, 'reports/:id/dismiss', report)),
+    ).toMatchObject({ code: 'own_case' });
+  });
+
   test('a report about a moderator is left to other moderators', async () => {
     const report = await createReport(buyer, 'user', moderator);
 

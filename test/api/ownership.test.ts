@@ -14,6 +14,7 @@ import {
   submitCertificate,
   submitDecision,
 } from '../support/user-actions.ts';
+import { lockRow } from './auctions/support.ts';
 
 const marketplace = setUpMarketplace();
 let moderator;
@@ -177,6 +178,52 @@ describe('claims', () => {
     expect(await publishMobile(otherSeller, listing.value)).toMatchObject({ status: 'active' });
   });
 
+  test('the displaced seller cannot publish the number while the claim commits', async () => {
+    const listing = await publishMobile(otherSeller);
+    await proveByCode(otherSeller, listing);
+    const proofLock = await lockRow(marketplace, 'verified_owners', otherSeller, 'user_id');
+    const claim = proveByCode(owner, listing);
+    await proofLock.waitForBlockedQueries(1);
+
+    const refusal = await getRefusal(publishMobile(otherSeller, listing.value));
+    await proofLock.release();
+    await claim;
+
+    expect(refusal).toMatchObject({ code: 'number_already_listed' });
+  });
+
+  test('a second proof by the claimant keeps the reservation', async () => {
+    const listing = await publishMobile(otherSeller);
+    await proveByCode(owner, listing);
+
+    await proveByCode(owner, listing);
+
+    expect(await getRefusal(publishMobile(otherSeller, listing.value))).toMatchObject({
+      code: 'number_already_listed',
+    });
+  });
+
+  test('a reserved number returns from a suspension as expired', async () => {
+    const listing = await publishMobile(otherSeller);
+    await submitDecision(moderator, 'users/:id/suspend', otherSeller);
+    await proveByCode(owner, await publishMobile(await marketplace.createUser(), listing.value));
+
+    await submitDecision(moderator, 'users/:id/restore', otherSeller);
+
+    expect(await getListing(otherSeller, listing)).toMatchObject({ status: 'expired' });
+  });
+
+  test('a restored listing is not verified after another user has proved ownership', async () => {
+    const listing = await publishMobile(otherSeller);
+    await proveByCode(otherSeller, listing);
+    await submitDecision(moderator, 'users/:id/suspend', otherSeller);
+    await proveByCode(owner, listing);
+
+    await submitDecision(moderator, 'users/:id/restore', otherSeller);
+
+    expect(await getListing(otherSeller, listing)).toMatchObject({ ownerVerified: false });
+  });
+
   test('a claim removes the verification of the previous owner’s listing', async () => {
     const listing = await publishMobile(otherSeller);
     await proveByCode(otherSeller, listing);
@@ -215,6 +262,20 @@ describe('claims', () => {
     ]);
     expect(await getOrder(buyer, order)).toMatchObject({ status: 'awaiting_transfer' });
     expect(await getListing(buyer, listing)).toMatchObject({ status: 'sold' });
+  });
+
+  test('a moderator cannot reject a claim on their own listing', async () => {
+    const proof = await submitCertificate(owner, await marketplace.publishListing(moderator));
+
+    expect(await getRefusal(submitDecision(moderator, 'proofs/:id/reject', proof))).toMatchObject({
+      code: 'own_case',
+    });
+  });
+
+  test('a moderator cannot open the certificate of a claim on their own listing', async () => {
+    const proof = await submitCertificate(owner, await marketplace.publishListing(moderator));
+
+    expect(await findQueuedProof(proof)).toBeUndefined();
   });
 
   test('a moderator who bid on the contested listing cannot uphold the claim', async () => {

@@ -6,7 +6,7 @@ import { updateListing } from '../../steps/listing-writes.ts';
 import { lockOwnListing, lockUsers } from '../../steps/locks.ts';
 import { notifyUsers } from '../../steps/notify.ts';
 import { openOrder } from '../../steps/order-writes.ts';
-import { checkCanPublishNumber } from '../../steps/publication.ts';
+import { checkCanPublishNumber, findNumberOwnership } from '../../steps/publication.ts';
 import { findRunnerUp } from '../../views/bids.ts';
 import { loadListingDetail } from '../../views/listing-detail.ts';
 import { findVisibleListing } from '../../views/listings.ts';
@@ -21,11 +21,14 @@ export default defineTransactionRoute(
     const runnerUp = await findRunnerUp(tx, listing);
     if (!runnerUp || !users.has(runnerUp.bidderId)) throw new RefusalError('no_runner_up');
     assertAllowed(checkCanPublishNumber(tx, getEntry(users, user.id), listing));
+    const { verifiedKeys, takenKeys } = await findNumberOwnership(tx, user.id, [listing.numberKey]);
+    if (takenKeys.has(listing.numberKey)) throw new RefusalError('number_already_listed');
 
     const { bidderId, bidderNumber, amount } = runnerUp;
     const order = await openOrder(tx, { listing, buyerId: bidderId, amount, source: 'runner_up' });
     await updateListing(tx, listing, {
       status: LISTING_TRANSITIONS.relist.to,
+      ownerVerified: verifiedKeys.has(listing.numberKey),
       holdOrderId: order.id,
       holdKind: 'auction',
       // Once sold, the listing must show the price that was paid and not the unpaid winning bid.

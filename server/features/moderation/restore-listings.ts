@@ -1,8 +1,8 @@
 import { getIds, isAnyOf } from '../../db/expressions.ts';
-import { findListedNumberKeys, type ListingRow } from '../../db/listing-rows.ts';
+import type { ListingRow } from '../../db/listing-rows.ts';
 import type { Transaction } from '../../db/transaction.ts';
 import { updateListings } from '../../steps/listing-writes.ts';
-import { checkCanPublishNumber } from '../../steps/publication.ts';
+import { checkCanPublishNumber, findNumberOwnership } from '../../steps/publication.ts';
 import type { UserRow } from '../../views/users.ts';
 
 /** Returns the ids of `listings` whose number a later listing has sold. */
@@ -31,8 +31,9 @@ export async function restoreListings(
   seller: UserRow,
   listings: ListingRow[],
 ): Promise<void> {
-  const listedKeys = await findListedNumberKeys(
+  const { verifiedKeys, takenKeys } = await findNumberOwnership(
     tx,
+    seller.id,
     listings.map(({ numberKey }) => numberKey),
   );
   const supersededIds = await findSupersededIds(tx, listings);
@@ -41,11 +42,16 @@ export async function restoreListings(
     listings.map((listing) => {
       const previousStatus = listing.restoreStatus ?? 'expired';
       const isBlocked =
-        listedKeys.has(listing.numberKey) ||
+        takenKeys.has(listing.numberKey) ||
         supersededIds.has(listing.id) ||
         checkCanPublishNumber(tx, seller, listing) !== null;
       const status = previousStatus === 'active' && isBlocked ? 'expired' : previousStatus;
-      return { listing, changes: { status, hiddenCause: null, restoreStatus: null } };
+      const ownerVerified =
+        status === 'active' ? verifiedKeys.has(listing.numberKey) : listing.ownerVerified;
+      return {
+        listing,
+        changes: { status, ownerVerified, hiddenCause: null, restoreStatus: null },
+      };
     }),
   );
 }

@@ -1,5 +1,7 @@
 import { RefusalError, requireFound } from '@vanity/core/rules/refusal';
+import { selectNumberHolders } from '../../db/listing-rows.ts';
 import type { Transaction } from '../../db/transaction.ts';
+import { findPartyIds } from '../../steps/listing-parties.ts';
 import { lockUser } from '../../steps/locks.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
 
@@ -18,13 +20,17 @@ export async function closeProof(
       .executeTakeFirst(),
   );
   await lockUser(tx, proof.userId);
+  const listings = await selectNumberHolders(tx)
+    .where('numberKey', '=', proof.numberKey)
+    .forNoKeyUpdate()
+    .execute();
   const action = status === 'upheld' ? 'uphold_proof' : 'reject_proof';
   await recordDecision(tx, {
     ...decision,
     action,
     targetId: proof.userId,
     number: proof.number,
-    involvedUserIds: [proof.userId],
+    involvedUserIds: [proof.userId, ...(await findPartyIds(tx, listings))],
   });
   const closed = await tx.db
     .updateTable('ownershipProofs')

@@ -2,15 +2,12 @@ import {
   CLAIM_RESERVATION_DURATION_MS,
   OWNERSHIP_PROOF_LIFETIME_MS,
 } from '@vanity/core/rules/limits';
-import { checkIsImpartial } from '@vanity/core/rules/moderation';
 import { getNumberKey, type VanityNumber } from '@vanity/core/rules/numbers';
-import { assertAllowed } from '@vanity/core/rules/refusal';
 import { addDuration } from '@vanity/core/rules/time';
 import { selectNumberHolders } from '../../db/listing-rows.ts';
 import type { Transaction } from '../../db/transaction.ts';
 import { disputeListingTransfer } from '../../steps/disputes.ts';
 import { hideOffendingListing } from '../../steps/hide-listings.ts';
-import { findPartyIds } from '../../steps/listing-parties.ts';
 import { updateListing } from '../../steps/listing-writes.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
 
@@ -26,8 +23,6 @@ export async function upholdOwnership(
     .where('numberKey', '=', numberKey)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (listing && decision.moderatorId)
-    assertAllowed(checkIsImpartial(decision.moderatorId, await findPartyIds(tx, [listing])));
 
   if (listing?.sellerId === ownerId) {
     await updateListing(tx, listing, { ownerVerified: true });
@@ -51,7 +46,7 @@ export async function upholdOwnership(
   const isClaim = listing !== undefined && listing.sellerId !== ownerId;
   const proof = {
     userId: ownerId,
-    reservedUntil: isClaim ? addDuration(now, CLAIM_RESERVATION_DURATION_MS) : null,
+    ...(isClaim && { reservedUntil: addDuration(now, CLAIM_RESERVATION_DURATION_MS) }),
     expiresAt: addDuration(now, OWNERSHIP_PROOF_LIFETIME_MS),
   };
   await tx.db

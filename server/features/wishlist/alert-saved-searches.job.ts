@@ -28,7 +28,7 @@ async function claimHistories(tx: Transaction, listingIds: string[]): Promise<Li
   const eventsByListingId = Map.groupBy(events, (event) => event.listingId);
   const listings = await selectListings(tx).where(isAnyOf('id', listingIds)).execute();
   return listings
-    .filter((listing) => listing.status === 'active')
+    .filter(({ status, holdKind }) => status === 'active' && holdKind !== 'auction')
     .map((listing) => ({
       listing,
       events: (eventsByListingId.get(listing.id) ?? []).filter(

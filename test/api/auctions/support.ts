@@ -49,12 +49,12 @@ export async function applyModeration(marketplace, path, { id }) {
 }
 
 /** Holds a row's lock, as a long transaction would. */
-export async function lockRow(marketplace, table, { id }) {
+export async function lockRow(marketplace, table, { id }, idColumn = 'id') {
   const client = new pg.Client({ connectionString: marketplace.databaseUrl });
   await client.connect();
   onTestFinished(() => client.end());
   await client.query('BEGIN');
-  await client.query(`SELECT FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [id]);
+  await client.query(`SELECT FROM ${table} WHERE ${idColumn} = $1 FOR NO KEY UPDATE`, [id]);
 
   async function countBlockedQueries() {
     const { rowCount } = await marketplace.context.pool.query(

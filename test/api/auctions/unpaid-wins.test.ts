@@ -9,6 +9,7 @@ import {
   placeBid,
 } from '../../support/marketplace.ts';
 import { setUpMarketplace } from '../../support/set-up-marketplace.ts';
+import { submitCertificate } from '../../support/user-actions.ts';
 import {
   applyModeration,
   countNotifications,
@@ -112,6 +113,25 @@ describe('an offer to the runner-up', () => {
     await marketplace.publishListing(seller, { value: listing.value });
 
     expect((await getRefusal(offerToRunnerUp(seller, listing))).code).toBe('number_already_listed');
+  });
+
+  test('is refused if a claim has reserved the number', async () => {
+    const { seller, listing } = await createUnpaidAuction();
+    await marketplace.publishListing(seller, { value: listing.value });
+    const proof = await submitCertificate(await marketplace.createUser(), listing);
+    await applyModeration(marketplace, 'proofs/:id/uphold', proof);
+
+    expect((await getRefusal(offerToRunnerUp(seller, listing))).code).toBe('number_already_listed');
+  });
+
+  test('alerts no saved search, since nobody else can buy the number', async () => {
+    const { seller, bidder, listing } = await createUnpaidAuction();
+    await bidder.call('POST /v1/wishlist', { body: { savedQuery: { q: listing.value } } });
+
+    await offerToRunnerUp(seller, listing);
+    await marketplace.runDueJobs();
+
+    expect(await countNotifications(bidder, 'search_match')).toBe(0);
   });
 
   test('does not count against them if it lapses', async () => {
