@@ -1,4 +1,4 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import {
   act,
   cleanup,
@@ -11,7 +11,7 @@ import {
 import { timeoutManager } from '@tanstack/react-query';
 import { LANGUAGE_NAMES } from '@vanity/core/locales/catalog';
 import { createTranslator } from '@vanity/core/locales/translator';
-import { requireNativeModule } from 'expo';
+import * as ExpoCrypto from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 import { queryClient } from '../../app/api/query-client.ts';
 import { createApp } from '../../app/create-app.tsx';
@@ -25,7 +25,7 @@ const { translate } = translator;
 
 configure({ asyncUtilTimeout: 30_000 });
 // The preset's native modules return undefined.
-requireNativeModule('ExpoCrypto').randomUUID.mockImplementation(() => crypto.randomUUID());
+jest.spyOn(ExpoCrypto, 'randomUUID').mockImplementation(() => crypto.randomUUID());
 // The cache's expiry timers would keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
