@@ -17,7 +17,7 @@ import { registerPushToken } from './push.ts';
 import { queryClient } from './query-client.ts';
 import { prefetchWishlist } from './wishlist.ts';
 
-const RETRY_INTERVAL_MS = 4 * SECOND_MS;
+const RETRY_INTERVAL_MS = 2 * SECOND_MS;
 const PERSONAL_ENDPOINT = /^GET \/v1\/(me|notifications|orders|conversations)/;
 
 /** Each task is repeated by the next call, so its failure needs no handling. */
