@@ -2,9 +2,9 @@ import { createApiClient, type ApiClient, type ApiRequest } from '@vanity/core/a
 import type { EndpointKey } from '@vanity/core/api/endpoints';
 import { RefusalError, type Refusal } from '@vanity/core/rules/refusal';
 import { MINUTE_MS, SECOND_MS } from '@vanity/core/rules/time';
-import { create as createAxios, isAxiosError, isCancel } from 'axios';
+import { create as createAxios, isAxiosError } from 'axios';
 import type { LocalFile } from '../device.ts';
-import { connection } from '../state/connection.ts';
+import { recordRequestOutcome } from '../state/connection.ts';
 import { getDevice } from '../state/current-device.ts';
 import { getLocale, preferences } from '../state/preferences.ts';
 import { observeServerTime } from '../state/server-time.ts';
@@ -13,6 +13,7 @@ import { clearQueryCache } from './query-client.ts';
 
 export const FILE_TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
 const GATEWAY_ERROR_STATUSES = [502, 504];
+const TIMEOUT_ERROR_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
 const http = createAxios({ timeout: 15 * SECOND_MS });
 const sendTimes = new WeakMap<object, number>();
@@ -36,15 +37,16 @@ http.interceptors.response.use(
     const serverTime: unknown = response.headers['x-server-time'];
     if (typeof serverTime === 'string')
       observeServerTime(serverTime, sendTimes.get(response.config) ?? Date.now());
-    connection.isServerReachable = true;
+    recordRequestOutcome('answered');
     return response;
   },
   (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const { response, config } = error;
-    if (!isCancel(error))
-      connection.isServerReachable =
-        response !== undefined && !GATEWAY_ERROR_STATUSES.includes(response.status);
+    if (response && !GATEWAY_ERROR_STATUSES.includes(response.status))
+      recordRequestOutcome('answered');
+    else
+      recordRequestOutcome(TIMEOUT_ERROR_CODES.includes(error.code ?? '') ? 'timed_out' : 'failed');
     const isCurrentToken = config?.headers.get('Authorization') === `Bearer ${session.token}`;
     if (isCurrentToken && response?.data?.error?.code === 'unauthenticated') clearSession();
     throw error;

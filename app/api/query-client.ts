@@ -2,7 +2,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { EndpointKey } from '@vanity/core/api/endpoints';
+import { RefusalError } from '@vanity/core/rules/refusal';
 import { DAY_MS, SECOND_MS } from '@vanity/core/rules/time';
+import { connection } from '../state/connection.ts';
 import { getDevice } from '../state/current-device.ts';
 
 const CACHE_KEY = 'query-cache';
@@ -10,13 +12,21 @@ const CACHE_LIFETIME_MS = 7 * DAY_MS;
 /** Android's storage cannot read a value of more than about 2 MB. */
 const MAX_PERSISTED_CHARACTERS = 900_000;
 const MAX_PERSISTED_PAGES = 5;
+const MAX_RETRY_COUNT = 3;
+const FIRST_RETRY_DELAY_MS = 300;
 
 // 'always' means that nothing pauses while offline, so a write can never be sent later by surprise.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      retry: false,
+      // During an outage, the background sync refetches once the server answers.
+      retry: (failureCount, error) =>
+        failureCount < MAX_RETRY_COUNT &&
+        connection.isServerReachable &&
+        error instanceof RefusalError &&
+        error.refusal.code === 'network_error',
+      retryDelay: (failureCount) => FIRST_RETRY_DELAY_MS * (failureCount + 1),
       staleTime: 5 * SECOND_MS,
       gcTime: CACHE_LIFETIME_MS,
     },

@@ -22,6 +22,35 @@ test('after a restart offline, cached results and listings are readable', async 
   await expect(app.getButton('listing.buyNow')).toBeDisabled();
 });
 
+test('a dropped read is repeated without the user', async ({ marketplace, openApp }) => {
+  const listing = await marketplace.publishListing(await marketplace.createUser());
+
+  const app = await openApp(null, `/search?q=${listing.value}`, {
+    preparePage: (page) => page.route('**/v1/listings?*', (route) => route.abort(), { times: 1 }),
+  });
+
+  await expect(app.getNumber(listing)).toBeVisible();
+});
+
+test('an unreachable server leaves cached data read-only until it returns', async ({
+  marketplace,
+  openApp,
+}) => {
+  const listing = await marketplace.publishListing(await marketplace.createUser());
+  const app = await openApp(null, `/listings/${listing.id}`);
+  await expect
+    .poll(() => app.page.evaluate(() => localStorage['query-cache']))
+    .toContain(listing.id);
+
+  await app.page.route('**/v1/**', (route) => route.abort());
+  await app.page.reload();
+
+  await expect(app.getText('common.serverUnreachable')).toBeVisible();
+  await expect(app.getButton('listing.buyNow')).toBeDisabled();
+  await app.page.unrouteAll();
+  await expect(app.getButton('listing.buyNow')).toBeEnabled();
+});
+
 test('a list that fails to load offers a retry', async ({ marketplace, openApp }) => {
   const listing = await marketplace.publishListing(await marketplace.createUser());
   const app = await openApp(null, `/search?q=${listing.value}`, {
