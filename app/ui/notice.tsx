@@ -4,6 +4,7 @@ import { Icon, type IconName } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { CONTROL_RADIUS, usePalette, type Tone } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 export function Tag({
   label,
@@ -37,9 +38,10 @@ export function Notice({
   children?: ReactNode;
 }) {
   const palette = usePalette();
+  useAnnouncement(tone === 'urgent' ? text : null);
   return (
     <View style={[styles.notice, { backgroundColor: palette[`${tone}Background`] }]}>
-      <Row gap={10} role={tone === 'urgent' ? 'alert' : 'status'} aria-live="polite">
+      <Row gap={10} role={tone === 'urgent' ? 'alert' : 'status'}>
         {icon && <Icon name={icon} size={20} color={tone} />}
         <Text fills color={tone === 'quiet' ? 'text' : tone} style={styles.noticeText}>
           {text}

@@ -7,6 +7,7 @@ import { useTranslator } from '../state/preferences.ts';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { CONTROL_RADIUS, FONTS, usePalette } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 export interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
@@ -21,9 +22,11 @@ export interface TextFieldProps extends ComponentProps<typeof TextInput> {
 
 export function FieldError({ refusal }: { refusal: Refusal | null | undefined }) {
   const { describeRefusal } = useTranslator();
-  return refusal ? (
-    <Text variant="caption" color="urgent" role="alert" aria-live="polite">
-      {describeRefusal(refusal)}
+  const text = refusal && describeRefusal(refusal);
+  useAnnouncement(text);
+  return text ? (
+    <Text variant="caption" color="urgent" role="alert">
+      {text}
     </Text>
   ) : null;
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
@@ -8,6 +8,7 @@ import { hideToast, toastState } from '../state/toast.ts';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { CONTROL_RADIUS, SCREEN_PADDING, TOUCH_TARGET, usePalette } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 const TOAST_DURATION_MS = 5000;
 /** Clears a screen's main action and the tab bar beneath it. */
@@ -19,10 +20,10 @@ export function ToastHost() {
   const { translate } = useTranslator();
   const { bottom } = useSafeAreaInsets();
   const { toast } = useSnapshot(toastState);
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
