@@ -26,15 +26,26 @@ function matchesWholeMask(mask: string, digits: string, boundDigits: string): bo
   const symbol = mask[0];
   const digit = digits[0];
   if (symbol === undefined) return digit === undefined;
-  if (symbol === '*' && matchesWholeMask(mask.slice(1), digits, boundDigits)) return true;
+  if (symbol === '*') return matchesAnySuffix(mask.slice(1), digits, boundDigits);
   if (digit === undefined) return false;
-  if (symbol === '*') return matchesWholeMask(mask, digits.slice(1), boundDigits);
   if (symbol === '?' || symbol === digit)
     return matchesWholeMask(mask.slice(1), digits.slice(1), boundDigits);
   const canBindLetter = 'XYZ'.includes(symbol) && !boundDigits.includes(digit);
   return (
     canBindLetter && matchesWholeMask(mask.replaceAll(symbol, digit), digits, boundDigits + digit)
   );
+}
+
+function matchesAnySuffix(mask: string, digits: string, boundDigits: string): boolean {
+  // Text between two stars that binds no letter is tried only where it first occurs.
+  // Trying every occurrence would take time exponential in the number of stars.
+  const segment = /^[\d?]+(?=\*)/.exec(mask)?.[0];
+  for (let start = 0; start <= digits.length; start++) {
+    const suffix = digits.slice(start);
+    if (matchesWholeMask(mask, suffix, boundDigits)) return true;
+    if (segment && matchesWholeMask(segment, suffix.slice(0, segment.length), '')) return false;
+  }
+  return false;
 }
 
 function matchesTerm({ type, value, plateCode }: VanityNumber, term: SearchText['term']): boolean {

@@ -11,6 +11,7 @@ import {
 
 /** Matches that follow each other this closely, such as the rows of an import, share one alert. */
 const MAX_BURST_GAP_MS = 5 * SECOND_MS;
+const COMPARISONS_PER_YIELD = 1000;
 
 function buildAlert({ id, userId }: SavedSearch, matches: SearchMatch[]) {
   const [firstMatch] = matches;
@@ -63,9 +64,17 @@ export async function sendSearchAlerts(
   searches: SavedSearch[],
   histories: ListingHistory[],
 ): Promise<void> {
-  const alerts = searches.flatMap(
-    (search) => buildAlert(search, getNewMatches(search, histories)) ?? [],
-  );
+  const alerts: Alert[] = [];
+  let comparisonCount = 0;
+  for (const search of searches) {
+    const alert = buildAlert(search, getNewMatches(search, histories));
+    if (alert) alerts.push(alert);
+    comparisonCount += search.candidateIndexes.length;
+    if (comparisonCount < COMPARISONS_PER_YIELD) continue;
+    // A query yields the event loop and also restarts idle_in_transaction_session_timeout.
+    await sql`SELECT 1`.execute(tx.db);
+    comparisonCount = 0;
+  }
   const mergedRefIds = await mergeIntoUnreadAlerts(tx, alerts);
   await notifyUsers(
     tx,
