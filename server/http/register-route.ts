@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { uuidInput, type EndpointDefinition } from '@vanity/core/api/definition';
 import { ENDPOINTS, type EndpointKey } from '@vanity/core/api/endpoints';
 import { RefusalError } from '@vanity/core/rules/refusal';
@@ -10,6 +9,7 @@ import { readIdempotencyKey, type Idempotency } from '../db/idempotency.ts';
 import { consumeRateLimit } from '../db/rate-limits.ts';
 import { authenticateToken, type SessionUser } from '../db/sessions.ts';
 import type { FileReply, Route, RouteRequest, Upload } from '../define.ts';
+import { createKeyedHash } from '../signing.ts';
 import { getRequestTranslator } from './language.ts';
 
 declare module 'fastify' {
@@ -38,10 +38,15 @@ async function authorizeRequest(
     await consumeRateLimit(context, rateLimit, user && access !== 'public' ? user.id : request.ip);
 }
 
-function readIdempotency({ headers, user, method, url, body }: FastifyRequest): Idempotency | null {
+function readIdempotency(
+  context: Context,
+  { headers, user, method, url, body }: FastifyRequest,
+): Idempotency | null {
   const key = readIdempotencyKey(headers);
   if (!user || !key) return null;
-  return { userId: user.id, key, requestHash: hash('sha256', JSON.stringify([method, url, body])) };
+  // The hash is keyed because a body can hold a password.
+  const requestHash = createKeyedHash(context, 'request', JSON.stringify([method, url, body]));
+  return { userId: user.id, key, requestHash };
 }
 
 async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
@@ -126,7 +131,7 @@ export async function registerRoute(
             : request.body,
           user: request.user,
           translator: getRequestTranslator(request),
-          idempotency: readIdempotency(request),
+          idempotency: readIdempotency(context, request),
           headers: request.headers,
           ip: request.ip,
         };

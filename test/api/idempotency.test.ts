@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getNotificationKinds, getRefusal, PASSWORD } from '../support/marketplace.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
@@ -126,6 +127,21 @@ test('a stored account reply holds only the fields that were sent', async () => 
     .execute();
 
   expect(stored).toEqual([{ reply }]);
+});
+
+test('a password in a request cannot be guessed from the stored request hash', async () => {
+  await user.call('POST /v1/me/email/request-code', { body: { email: user.email } });
+  const code = await marketplace.codeSender.findLastCode(user.email);
+  const body = { email: user.email, code, password: PASSWORD };
+
+  await user.call('PUT /v1/me/email', { body, idempotencyKey });
+
+  const { requestHash } = await marketplace.db
+    .selectFrom('idempotencyKeys')
+    .select('requestHash')
+    .where('userId', '=', user.id)
+    .executeTakeFirstOrThrow();
+  expect(requestHash).not.toBe(hash('sha256', JSON.stringify(['PUT', '/v1/me/email', body])));
 });
 
 describe('a repeated sign-up', () => {
