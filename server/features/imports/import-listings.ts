@@ -11,7 +11,11 @@ import type { RouteRequest, SerializedJsonReply } from '../../define.ts';
 import { createCellParsers } from '../../spreadsheets/cell-parsers.ts';
 import type { Table } from '../../spreadsheets/table.ts';
 import { readTable } from '../../spreadsheets/read-table.ts';
-import { getChunkIdempotency, splitIntoChunks } from '../../steps/chunks.ts';
+import {
+  getChunkIdempotency,
+  splitIntoChunks,
+  waitUntilEventLoopIdle,
+} from '../../steps/chunks.ts';
 import { toListing } from '../../views/listings.ts';
 import { toRowError } from '../../views/row-errors.ts';
 import { importChunk, type ImportedRow, type ImportOptions } from './import-chunk.ts';
@@ -89,6 +93,7 @@ export async function* importRows(
   const lineByKey = new Map<string, number>();
   let processedCount = 0;
   for (const [chunkIndex, chunk] of splitIntoChunks(rows).entries()) {
+    if (chunkIndex > 0) await waitUntilEventLoopIdle();
     const inputs = chunk.map((row) => parseListingRow(row, parsers));
     const work = (tx: Transaction) => importChunk(tx, inputs, lineByKey, options);
     const importedRows = await (query.dryRun
