@@ -1,11 +1,11 @@
 import { UNPAID_COMMITMENT_LIMIT, UNPAID_COMMITMENT_WINDOW_MS } from '@vanity/core/rules/limits';
 import { isCommitment, isPaymentOverdue } from '@vanity/core/rules/orders';
 import { addDuration, SECOND_MS } from '@vanity/core/rules/time';
+import { sql } from 'kysely';
 import { runTransaction, type Transaction } from '../../db/transaction.ts';
 import { defineJob } from '../../define.ts';
 import { JOB_BATCH_SIZE, processEachRow } from '../../steps/batches.ts';
 import { cancelOrder } from '../../steps/cancel-orders.ts';
-import { closeOrderCardSessions } from '../../steps/close-card-sessions.ts';
 import { lockOrder, type LockedOrder } from '../../steps/locks.ts';
 import { notifyUsers } from '../../steps/notify.ts';
 import { updateOrder } from '../../steps/order-writes.ts';
@@ -37,18 +37,20 @@ export default defineJob(10 * SECOND_MS, async (context) => {
     .where('status', '=', 'pending_payment')
     .where('paymentDueAt', '<=', context.getNow())
     .where('bankTransferStatus', 'is distinct from', 'reported')
+    // Until its session is closed at the gateway, an order may turn out to be paid.
+    .where(
+      sql<boolean>`NOT EXISTS (SELECT FROM card_sessions WHERE order_id = orders.id AND status <> 'closed')`,
+    )
     .orderBy('paymentDueAt')
     .limit(JOB_BATCH_SIZE)
     .execute();
-  return processEachRow(context, orders, async ({ id }) => {
-    // If the gateway cannot confirm that the order is unpaid, this throws and the order stays pending.
-    await closeOrderCardSessions(context, id);
-    await runTransaction(context, async (tx) => {
+  return processEachRow(context, orders, ({ id }) =>
+    runTransaction(context, async (tx) => {
       const locked = await lockOrder(tx, id);
       const { order, listing } = locked;
       if (order.status !== 'pending_payment' || !isPaymentOverdue(order, tx.getNow())) return;
       await cancelOrder(tx, order, listing, 'unpaid');
       if (isCommitment(order)) await recordDefault(tx, locked);
-    });
-  });
+    }),
+  );
 });

@@ -40,7 +40,8 @@ async function prepareCardSession(
   if (!session) {
     await scheduleCardSessionClose(tx, orderId);
     await updateOrder(tx, order, { isCardDeclined: false });
-    const closeDueAt = listing.holdExpiresAt ?? addDuration(now, MAX_CARD_SESSION_DURATION_MS);
+    const expiresAt = listing.holdExpiresAt ?? addDuration(now, MAX_CARD_SESSION_DURATION_MS);
+    const closeDueAt = expiresAt < order.paymentDueAt ? expiresAt : order.paymentDueAt;
     session = await tx.db
       .insertInto('cardSessions')
       .values({ orderId, locale, closeDueAt })

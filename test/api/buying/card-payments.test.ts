@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@vanity/core/rules/time';
+import { JOB_BATCH_SIZE } from '@vanity/server/steps/batches';
 import { describe, expect, test } from 'vitest';
 import { getSessionId } from '../../support/faulty-gateway.ts';
 import {
@@ -190,4 +191,29 @@ describe('a payment whose event is lost', () => {
     expect((await getRefusal(cancelOrder(buyer, order))).code).toBe('order_not_pending');
     expect(await getOrder(buyer, order)).toMatchObject({ status: 'awaiting_transfer' });
   });
+});
+
+test('overdue orders that wait for the gateway do not stop another from being cancelled', async () => {
+  const { order: waitingOrder } = await marketplace.createPendingSale();
+  const { buyer, order } = await marketplace.createPendingSale();
+  await marketplace.context.pool.query(
+    `WITH buyers AS (
+       INSERT INTO users (display_name, locale, created_at)
+       SELECT 'Test buyer', 'en', now() FROM generate_series(1, $2) RETURNING id
+     ), copies AS (
+       INSERT INTO orders (buyer_id, reference, listing_id, listing_round, seller_id, source,
+         amount, fee, payment_due_at, created_at)
+       SELECT buyers.id, buyers.id, listing_id, listing_round, seller_id, source,
+         amount, fee, payment_due_at, created_at
+       FROM buyers, orders WHERE orders.id = $1 RETURNING id, payment_due_at
+     )
+     INSERT INTO card_sessions (order_id, gateway_session_id, locale, close_due_at)
+     SELECT id, id, 'en', payment_due_at FROM copies`,
+    [waitingOrder.id, JOB_BATCH_SIZE],
+  );
+  marketplace.failGatewayCalls('closeSession');
+
+  await marketplace.advanceClock(49 * HOUR_MS);
+
+  expect(await getOrder(buyer, order)).toMatchObject({ status: 'cancelled' });
 });
