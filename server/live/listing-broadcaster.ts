@@ -8,7 +8,7 @@ import { throttleTask } from './throttle.ts';
 const MIN_FRAME_INTERVAL_MS = 100;
 const MIN_RELOAD_INTERVAL_MS = 10;
 const RETRY_DELAY_MS = 1000;
-const SOCKETS_PER_YIELD = 100;
+const SOCKETS_PER_YIELD = 250;
 
 interface WatchedListing {
   /** The last frame that each watcher was sent. */
