@@ -52,8 +52,11 @@ export const stockTexts = {
   },
   preview: { en: 'Preview', ar: 'معاينة' },
   startOver: { en: 'Start over', ar: 'ابدأ من جديد' },
-  publishNow: { en: 'Publish new listings now', ar: 'انشر الإعلانات الجديدة الآن' },
-  publishDetail: { en: 'Otherwise they are saved as drafts.', ar: 'وإلا فستُحفظ كمسودات.' },
+  publishNow: { en: 'Publish these numbers now', ar: 'انشر هذه الأرقام الآن' },
+  publishDetail: {
+    en: 'This includes drafts and expired listings. Otherwise new rows become drafts.',
+    ar: 'يشمل ذلك المسودات والإعلانات المنتهية، وإلا فستُحفظ الصفوف الجديدة كمسودات.',
+  },
   defaultRegion: { en: 'Emirate for rows without one', ar: 'إمارة الصفوف التي لا تذكرها' },
   noRegion: { en: 'Not set', ar: 'غير محددة' },
   columns: { en: 'How the columns were read', ar: 'كيف قُرئت الأعمدة' },

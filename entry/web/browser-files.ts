@@ -31,7 +31,7 @@ async function readFile({ handle }: LocalFile): Promise<Blob> {
 
 export const browserFiles: DeviceFiles = {
   pickPhoto: () => pickFile('image/jpeg,image/png,image/webp'),
-  pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx'),
+  pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx,.xls'),
   async getPreviewUri(file) {
     const url = previewUrls.get(file.handle) ?? URL.createObjectURL(await readFile(file));
     previewUrls.set(file.handle, url);
