@@ -60,7 +60,17 @@ const duePayoutSchema = z.object({
   amount: moneySchema,
   iban: z.string().nullable(),
   accountName: name,
+  isStarted: z.boolean(),
 });
+const startedPayoutSchema = z.object({
+  amount: moneySchema,
+  iban: z.string(),
+  accountName: z.string(),
+  status: z
+    .enum(['new', 'resumed', 'not_due'])
+    .describe('A `resumed` payout may have been sent. A `not_due` one must no longer be sent.'),
+});
+export type StartedPayout = z.output<typeof startedPayoutSchema>;
 const proofSchema = z.object({
   id: z.string(),
   userName: name,
@@ -155,7 +165,17 @@ export const moderationEndpoints = {
     ...defineDecision('Record a bank refund as sent'),
     body: z.object({ reference: bankReferenceInput }),
   },
-  'GET /v1/moderation/payouts': defineQueue('List payouts that are due', duePayoutSchema),
+  'GET /v1/moderation/payouts': defineQueue('List due and started payouts', duePayoutSchema),
+  'POST /v1/moderation/users/:id/start-payout': {
+    summary: 'Fix the amount and IBAN of a due payout before sending it',
+    access: 'moderator',
+    reply: startedPayoutSchema,
+  },
+  'POST /v1/moderation/users/:id/cancel-payout': {
+    summary: 'Cancel a started payout that was not sent',
+    access: 'moderator',
+    reply: emptyReply,
+  },
   'POST /v1/moderation/users/:id/payouts': {
     ...defineDecision('Record a payout as sent'),
     body: bankMovementInput,

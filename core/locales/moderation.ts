@@ -52,6 +52,19 @@ export const moderationTexts = {
     en: 'Send the bank transfer first, then record its reference here.',
     ar: 'نفّذ التحويل البنكي أولًا، ثم سجّل مرجعه هنا.',
   },
+  payoutStarted: { en: 'Started, not yet recorded', ar: 'بدأ ولم يُسجَّل بعد' },
+  payout_resumed: {
+    en: 'This payout was started earlier and may have been sent. Check the bank statement before you send it.',
+    ar: 'بدأ هذا التحويل من قبل وربما نُفّذ. راجع كشف الحساب قبل تنفيذه.',
+  },
+  payout_not_due: {
+    en: 'Do not send this payout: it is no longer due as shown. Record it if it was already sent. Otherwise cancel it.',
+    ar: 'لا تنفّذ هذا التحويل، فلم يعد مستحقًا بهذه البيانات. سجّله إن كان قد نُفّذ، وإلا فألغِه.',
+  },
+  cancelPayoutMessage: {
+    en: 'Cancel only if the bank statement shows that this money was not sent. Otherwise the seller may be paid twice.',
+    ar: 'لا تُلغِه إلا إذا أظهر كشف الحساب أن المبلغ لم يُحوَّل، وإلا فقد يُدفع للبائع مرتين.',
+  },
   refundSource: {
     en: 'Return it to the account that sent: {{references, ltr}}',
     ar: 'أعده إلى الحساب الذي أرسل: {{references, ltr}}',
@@ -96,6 +109,8 @@ export const moderationTexts = {
   complete_order: { en: 'Complete the sale', ar: 'إكمال الصفقة' },
   refund_order: { en: 'Refund the buyer', ar: 'ردّ المبلغ للمشتري' },
   record_refund: { en: 'Record refund', ar: 'تسجيل الاسترداد' },
+  start_payout: { en: 'Start payout', ar: 'بدء التحويل' },
+  cancel_payout: { en: 'Cancel payout', ar: 'إلغاء التحويل' },
   record_payout: { en: 'Record payout', ar: 'تسجيل التحويل' },
   uphold_proof: { en: 'Uphold', ar: 'قبول الشهادة' },
   reject_proof: { en: 'Reject', ar: 'رفض الشهادة' },

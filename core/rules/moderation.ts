@@ -16,6 +16,8 @@ export const MODERATION_ACTIONS = [
   'complete_order',
   'refund_order',
   'record_refund',
+  'start_payout',
+  'cancel_payout',
   'record_payout',
   'uphold_proof',
   'reject_proof',

@@ -133,9 +133,19 @@ CREATE TABLE payouts (
   seller_id uuid NOT NULL REFERENCES users,
   amount numeric(14, 2) NOT NULL CHECK (amount > 0),
   reference text NOT NULL CONSTRAINT payouts_reference_unique UNIQUE,
+  -- Null once the seller's account is deleted.
+  iban text,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX payouts_seller ON payouts (seller_id, sequence);
+
+-- A payout that a moderator may have sent at the bank, and has not yet recorded or cancelled.
+CREATE TABLE started_payouts (
+  seller_id uuid PRIMARY KEY REFERENCES users,
+  amount numeric(16, 2) NOT NULL CHECK (amount > 0),
+  iban text NOT NULL,
+  account_name text NOT NULL
+);
 
 CREATE TABLE disputes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -169,7 +169,7 @@ export async function createScreenScenarios(marketplace) {
     ['reports', '/moderation', moderator, 'moderation.hide_listing'],
     ['transfers', '/moderation?queue=transfers', moderator, 'moderation.record_bank_receipt'],
     ['disputes', '/moderation?queue=disputes', moderator, 'moderation.refund_order'],
-    ['payouts', '/moderation?queue=payouts', moderator, 'moderation.record_payout'],
+    ['payouts', '/moderation?queue=payouts', moderator, 'moderation.start_payout'],
     ['refunds', '/moderation?queue=refunds', moderator, 'moderation.record_refund'],
     ['proofs', '/moderation?queue=proofs', moderator, 'moderation.uphold_proof'],
     ['restricted-users', '/moderation?queue=restricted', moderator, 'moderation.emptyQueue'],

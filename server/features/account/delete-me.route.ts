@@ -30,8 +30,9 @@ export default defineRoute('DELETE /v1/me', (context, { user, translator }) =>
     const activeListings = ownListings.filter((listing) => listing.status === 'active');
     const balance = await tx.db
       .selectFrom('sellerBalances')
-      .select('payable')
-      .where('sellerId', '=', user.id)
+      .leftJoin('startedPayouts', 'startedPayouts.sellerId', 'sellerBalances.sellerId')
+      .select(['payable', 'amount as startedAmount'])
+      .where('sellerBalances.sellerId', '=', user.id)
       .executeTakeFirst();
 
     const blockers: RefusalCode[] = [];
@@ -39,7 +40,8 @@ export default defineRoute('DELETE /v1/me', (context, { user, translator }) =>
       blockers.push('leading_bids');
     if (activeListings.some((listing) => listing.bidCount > 0)) blockers.push('auctions_with_bids');
     if (await hasOpenOrders(tx, user.id)) blockers.push('open_orders');
-    if (balance && isPositive(balance.payable)) blockers.push('unpaid_payouts');
+    if (balance && (isPositive(balance.payable) || balance.startedAmount !== null))
+      blockers.push('unpaid_payouts');
     if (blockers.length > 0) {
       const blockerList = new Intl.ListFormat(translator.locale).format(
         blockers.map((code) => translator.describeRefusal({ code })),

@@ -38,6 +38,7 @@ export async function erasePersonalData(
   for (const table of TABLES_OF_USER_ROWS)
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   await db.deleteFrom('blocks').where('blockerId', '=', userId).execute();
+  await db.updateTable('payouts').set({ iban: null }).where('sellerId', '=', userId).execute();
   await db.updateTable('messages').set({ text: null }).where('senderId', '=', userId).execute();
   await db
     .updateTable('photos')

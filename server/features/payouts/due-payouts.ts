@@ -1,5 +1,5 @@
 import type { Money } from '@vanity/core/rules/money';
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Context } from '../../context.ts';
 
 /** Selects each payable balance, less the proceeds of orders that are disputed or not yet due. */
@@ -31,5 +31,10 @@ export function selectDuePayouts({ db, getNow }: Context) {
     .where('status', '=', 'active')
     .where('iban', 'is not', null)
     .where('payoutsPausedUntil', '<=', now)
-    .where(dueAmount, '>', '0');
+    .where(dueAmount, '>', '0')
+    .$narrowType<{ iban: NotNull; accountName: NotNull }>();
+}
+
+export function findDuePayout(context: Context, sellerId: string) {
+  return selectDuePayouts(context).where('users.id', '=', sellerId).executeTakeFirst();
 }

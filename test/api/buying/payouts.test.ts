@@ -12,6 +12,7 @@ import {
   SELLER_IBAN,
   setUpPaymentMarketplace,
 } from '../../support/payments.ts';
+import { submitDecision } from '../../support/user-actions.ts';
 
 const marketplace = setUpPaymentMarketplace();
 
@@ -128,6 +129,128 @@ describe('a payout', () => {
 
     expect(outcomes).toEqual(['ok', 'reference_already_used']);
     expect(await findPayout()).toMatchObject({ amount: '6000.00' });
+  });
+});
+
+describe('a started payout', () => {
+  const OTHER_IBAN = 'AE070331234567890123456';
+  const startPayout = (moderator, { id }) =>
+    moderator.call('POST /v1/moderation/users/:id/start-payout', { id });
+  const suspendSeller = ({ moderator, seller }) =>
+    submitDecision(moderator, 'users/:id/suspend', seller);
+  const changeIban = ({ seller }) => marketplace.setIban(seller, OTHER_IBAN);
+  const listStoredPayouts = ({ id }) =>
+    marketplace.db
+      .selectFrom('payouts')
+      .select(['amount', 'iban'])
+      .where('sellerId', '=', id)
+      .execute();
+
+  async function createStartedPayout() {
+    const sale = await createDuePayout();
+    await startPayout(sale.moderator, sale.seller);
+    return sale;
+  }
+
+  async function createChargedBackPayout() {
+    const { seller, order } = await marketplace.createCompletedSale();
+    const moderator = await marketplace.createModerator();
+    await marketplace.setIban(seller);
+    await marketplace.advanceClock(7 * DAY_MS);
+    await startPayout(moderator, seller);
+    await marketplace.deliverEvent(
+      await marketplace.gateway.createChargeback(order.paymentRef, '10200.00'),
+    );
+    return { seller, moderator };
+  }
+
+  test.each([
+    ['an IBAN change', changeIban],
+    ['a suspension', suspendSeller],
+  ])('is recorded once, against its own IBAN, after %s', async (_name, changeSeller) => {
+    const { seller, moderator } = await createStartedPayout();
+    await changeSeller({ seller, moderator });
+
+    const outcomes = await getOutcomes([1, 2].map(() => recordPayout(moderator, seller, '10000')));
+
+    expect(outcomes).toEqual(['ok', 'payout_not_due']);
+    expect(await listStoredPayouts(seller)).toEqual([{ amount: '10000.00', iban: SELLER_IBAN }]);
+  });
+
+  test('is recorded after a chargeback, which leaves a negative balance', async () => {
+    const { seller, moderator } = await createChargedBackPayout();
+
+    await recordPayout(moderator, seller, '10000');
+
+    expect(await getBalance(seller)).toMatchObject({ payable: '-10000.00', paid: '10000.00' });
+  });
+
+  test('stays in the queue while the seller is suspended', async () => {
+    const sale = await createStartedPayout();
+
+    await suspendSeller(sale);
+
+    expect(await sale.findPayout()).toMatchObject({ amount: '10000.00', isStarted: true });
+  });
+
+  test('is not offered again for a new IBAN', async () => {
+    const { seller, moderator, findPayout } = await createStartedPayout();
+
+    await changeIban({ seller });
+    await marketplace.advanceClock(48 * HOUR_MS);
+
+    expect(await findPayout()).toMatchObject({ iban: SELLER_IBAN, isStarted: true });
+    expect(await startPayout(moderator, seller)).toMatchObject({
+      iban: SELLER_IBAN,
+      status: 'not_due',
+    });
+  });
+
+  test('is new to only one of two concurrent requests', async () => {
+    const { seller, moderator } = await createDuePayout();
+
+    const payouts = await Promise.all([1, 2].map(() => startPayout(moderator, seller)));
+
+    expect(new Set(payouts.map(({ status }) => status))).toEqual(new Set(['new', 'resumed']));
+  });
+
+  test('keeps its remainder after a part is recorded', async () => {
+    const { seller, moderator, findPayout } = await createStartedPayout();
+
+    await recordPayout(moderator, seller, '4000');
+
+    expect(await findPayout()).toMatchObject({ amount: '6000.00', isStarted: true });
+  });
+
+  test('that is cancelled can be recorded only while it is due', async () => {
+    const { seller, moderator } = await createStartedPayout();
+    await changeIban({ seller });
+
+    await moderator.call('POST /v1/moderation/users/:id/cancel-payout', { id: seller.id });
+
+    expect((await getRefusal(recordPayout(moderator, seller, '1'))).code).toBe('payout_not_due');
+  });
+
+  test('must be due at its start', async () => {
+    const { seller, moderator } = await createDuePayout();
+    await changeIban({ seller });
+
+    expect((await getRefusal(startPayout(moderator, seller))).code).toBe('payout_not_due');
+  });
+
+  test('loses its recorded IBAN when the seller deletes their account', async () => {
+    const { seller, moderator } = await createStartedPayout();
+    await recordPayout(moderator, seller, '10000');
+
+    await seller.call('DELETE /v1/me');
+
+    expect(await listStoredPayouts(seller)).toEqual([{ amount: '10000.00', iban: null }]);
+  });
+
+  test('blocks the deletion of an account with nothing payable', async () => {
+    const { seller } = await createChargedBackPayout();
+
+    expect((await getRefusal(seller.call('DELETE /v1/me'))).blockers).toContain('unpaid_payouts');
   });
 });
 

@@ -11,6 +11,18 @@ const buildDisputeDecision = ({ owner, createDisputedOrder }) =>
 const buildProofDecision = async ({ owner, publishListing }) =>
   buildDecision(submitCertificate(owner, await publishListing(owner)));
 
+/** Ends both payout delays in the database, because the route benchmark cannot advance its clock. */
+async function createPayableSeller({ context: { db, getNow }, createCompletedOrder }) {
+  const { id, seller } = await createCompletedOrder();
+  await db.updateTable('orders').set({ payoutDueAt: getNow() }).where('id', '=', id).execute();
+  await db
+    .updateTable('users')
+    .set({ ...BANK_ACCOUNT, payoutsPausedUntil: getNow() })
+    .where('id', '=', seller.id)
+    .execute();
+  return seller;
+}
+
 export const MODERATOR_REQUESTS = {
   'GET /v1/moderation/reports': buildEmptyRequest,
   'GET /v1/moderation/restricted-users': buildEmptyRequest,
@@ -60,6 +72,14 @@ export const MODERATOR_REQUESTS = {
     await moderator.call('POST /v1/moderation/orders/:id/bank-receipts', excessReceipt);
     const { refunds } = await getOrder(owner, order);
     return buildRequest(refunds[0], { reference: crypto.randomUUID() });
+  },
+  'POST /v1/moderation/users/:id/start-payout': (fixtures) =>
+    buildRequest(createPayableSeller(fixtures)),
+  'POST /v1/moderation/users/:id/cancel-payout': async (fixtures) => {
+    const { id } = await createPayableSeller(fixtures);
+    const moderator = await fixtures.createUser({ role: 'moderator' });
+    await moderator.call('POST /v1/moderation/users/:id/start-payout', { id });
+    return { id };
   },
   'POST /v1/moderation/users/:id/payouts': async ({
     owner,
