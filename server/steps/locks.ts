@@ -5,6 +5,7 @@ import { getEntry, indexById, isAnyOf } from '../db/expressions.ts';
 import { selectListings, type ListingRow } from '../db/listing-rows.ts';
 import { definePreparedQuery } from '../db/prepared-query.ts';
 import type { Orders } from '../db/row-types.ts';
+import type { SessionUser } from '../db/sessions.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { requireVisible, type Viewer } from '../views/listings.ts';
 import type { UserRow } from '../views/users.ts';
@@ -39,6 +40,21 @@ export async function lockUsers(
 export async function lockUser(tx: Transaction, userId: string): Promise<UserRow> {
   const user = requireFound((await lockUsers(tx, [userId])).get(userId));
   if (user.deletedAt) throw new RefusalError('not_found');
+  return user;
+}
+
+/** Repeats the session check under the lock, since a password reset may have committed in between. */
+export async function lockSessionUser(
+  tx: Transaction,
+  { id, sessionId }: SessionUser,
+): Promise<UserRow> {
+  const user = await lockUser(tx, id);
+  const session = await tx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session) throw new RefusalError('unauthenticated');
   return user;
 }
 

@@ -1,14 +1,18 @@
 import { DAY_MS, MINUTE_MS } from '@vanity/core/rules/time';
 import { describe, expect, test } from 'vitest';
 import { getRefusal, PASSWORD } from '../support/marketplace.ts';
+import { getBalance, SELLER_IBAN } from '../support/payments.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
 import {
+  addEmail,
+  addPhone,
   ARABIC_REQUEST,
   generatePhone,
   requestSignInCode,
   signIn,
   signInByPhone,
 } from '../support/user-actions.ts';
+import { lockRow } from './auctions/support.ts';
 
 const marketplace = setUpMarketplace();
 
@@ -42,6 +46,10 @@ async function resetPassword({ email }, password) {
   return connectUser(
     await guest.call('POST /v1/auth/reset-password', { body: { email, code, password } }),
   );
+}
+
+function setIban(user) {
+  return user.call('PUT /v1/me/iban', { body: { iban: SELLER_IBAN, accountName: 'Test user' } });
 }
 
 describe('e-mail and password', () => {
@@ -125,6 +133,50 @@ describe('e-mail and password', () => {
 
     expect(await getRefusal(user.call('GET /v1/me'))).toMatchObject(UNAUTHENTICATED);
     expect(await newSession.call('GET /v1/me')).toMatchObject({ id: user.id });
+  });
+
+  test('a reset of an unconfirmed address removes the phone as a sign-in method', async () => {
+    const user = await marketplace.createUser();
+    const { phone } = await addPhone(marketplace, user);
+
+    await resetPassword(user, 'new-password');
+
+    expect((await signInByPhone(marketplace, phone)).id).not.toBe(user.id);
+  });
+
+  test('a reset of an unconfirmed address removes the IBAN', async () => {
+    const user = await marketplace.createUser();
+    await setIban(user);
+
+    const owner = await resetPassword(user, 'new-password');
+
+    expect(await getBalance(owner)).toMatchObject({ iban: null, accountName: null });
+  });
+
+  test('a reset of a confirmed address keeps the phone', async () => {
+    const user = await marketplace.createUser();
+    await addEmail(marketplace, user, user);
+    const { phone } = await addPhone(marketplace, user);
+
+    expect(await resetPassword(user, 'new-password')).toMatchObject({ phone });
+  });
+
+  test.each([
+    ['phone', (user) => addPhone(marketplace, user)],
+    ['e-mail address', (user) => addEmail(marketplace, user, { email: `new-${user.email}` })],
+    ['IBAN', setIban],
+  ])('a change of %s that was waiting for a reset is refused', async (_name, changeAccount) => {
+    const user = await marketplace.createUser();
+    const lock = await lockRow(marketplace, 'users', user);
+    const reset = resetPassword(user, 'new-password');
+    await lock.waitForBlockedQueries(1);
+    const refusal = getRefusal(changeAccount(user));
+    await lock.waitForBlockedQueries(2);
+
+    await lock.release();
+    await reset;
+
+    expect(await refusal).toMatchObject(UNAUTHENTICATED);
   });
 
   test('a reset request for an unknown address succeeds and sends nothing', async () => {

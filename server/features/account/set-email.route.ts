@@ -1,7 +1,7 @@
 import { hash } from '@node-rs/argon2';
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { defineRoute } from '../../define.ts';
-import { lockUser } from '../../steps/locks.ts';
+import { lockSessionUser } from '../../steps/locks.ts';
 import { redeemOneTimeCode } from '../../steps/one-time-codes.ts';
 import { toUser } from '../../views/users.ts';
 
@@ -11,7 +11,7 @@ export default defineRoute('PUT /v1/me/email', async (context, { user, body, ide
     context,
     { purpose: 'contact', recipient: body.email, userId: user.id, code: body.code, idempotency },
     async (tx) => {
-      const account = await lockUser(tx, user.id);
+      const account = await lockSessionUser(tx, user);
       // An existing password changes only through a reset, which ends the other sessions.
       const passwordHash = account.passwordHash ?? newPasswordHash;
       if (!passwordHash) throw new RefusalError('required', { field: 'password' });

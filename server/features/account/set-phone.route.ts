@@ -2,7 +2,7 @@ import { toAccountPhone } from '@vanity/core/rules/phone';
 import { RefusalError } from '@vanity/core/rules/refusal';
 import { selectNumberHolders } from '../../db/listing-rows.ts';
 import { defineRoute } from '../../define.ts';
-import { lockUser } from '../../steps/locks.ts';
+import { lockSessionUser } from '../../steps/locks.ts';
 import { redeemOneTimeCode } from '../../steps/one-time-codes.ts';
 import { toUser } from '../../views/users.ts';
 
@@ -13,7 +13,7 @@ export default defineRoute(
       context,
       { purpose: 'contact', recipient: phone, userId: user.id, code, idempotency },
       async (tx) => {
-        const account = await lockUser(tx, user.id);
+        const account = await lockSessionUser(tx, user);
         const digits = phone.replace('+', '');
         const listedNumbers = await selectNumberHolders(tx)
           .clearSelect()

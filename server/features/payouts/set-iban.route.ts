@@ -3,13 +3,13 @@ import { assertAllowed } from '@vanity/core/rules/refusal';
 import { addDuration } from '@vanity/core/rules/time';
 import { defineTransactionRoute } from '../../define.ts';
 import { checkContactVerified, checkSessionIsFresh } from '../../steps/account-checks.ts';
-import { lockUser } from '../../steps/locks.ts';
+import { lockSessionUser } from '../../steps/locks.ts';
 import { notifyUsers } from '../../steps/notify.ts';
 import { loadBalance } from './load-balance.ts';
 
 export default defineTransactionRoute('PUT /v1/me/iban', async (tx, { user, body }) => {
   assertAllowed(checkSessionIsFresh(tx, user));
-  const seller = await lockUser(tx, user.id);
+  const seller = await lockSessionUser(tx, user);
   // An unconfirmed account passes to the address's owner at a password reset, and so would its IBAN.
   assertAllowed(checkContactVerified(tx, seller));
   // The first IBAN is delayed too: it is what an intruder would add to an account that is owed money.
