@@ -57,22 +57,51 @@ async function loadRound({ db }: Transaction, { id, round }: ListingRow) {
   };
 }
 
-/** Voids one bidder's bids and maximums in the current round, or everyone's if `bidderId` is null. */
+/**
+ * Voids one bidder's bids and maximums in the current round, or everyone's if `bidderId` is null,
+ * and notifies their owners.
+ */
 export async function voidRoundBids(
   tx: Transaction,
   listing: ListingRow,
   bidderId: string | null,
 ): Promise<void> {
+  const voidedBidderIds = new Set<string>();
   for (const table of ['bids', 'maxBids'] as const) {
     const update = tx.db
       .updateTable(table)
       .set({ voidedAt: tx.getNow() })
       .where('listingId', '=', listing.id)
       .where('round', '=', listing.round)
-      .where('voidedAt', 'is', null);
-    await (bidderId ? update.where('bidderId', '=', bidderId) : update).execute();
+      .where('voidedAt', 'is', null)
+      .returning('bidderId');
+    const rows = await (bidderId ? update.where('bidderId', '=', bidderId) : update).execute();
+    for (const row of rows) voidedBidderIds.add(row.bidderId);
   }
   await replayAuction(tx, listing);
+  await notifyVoidedBidders(tx, listing, [...voidedBidderIds]);
+}
+
+export async function notifyVoidedBidders(
+  tx: Transaction,
+  listing: ListingRow,
+  bidderIds: string[],
+): Promise<void> {
+  const bidders = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where(isAnyOf('id', bidderIds))
+    .where('deletedAt', 'is', null)
+    .execute();
+  await notifyUsers(
+    tx,
+    bidders.map(({ id }) => ({
+      userId: id,
+      kind: 'bid_voided',
+      refId: listing.id,
+      number: listing,
+    })),
+  );
 }
 
 /** Rebuilds a locked auction's history and price from its surviving bids and maximums. */

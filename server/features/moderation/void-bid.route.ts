@@ -3,8 +3,7 @@ import { defineTransactionRoute } from '../../define.ts';
 import { findPartyIds } from '../../steps/listing-parties.ts';
 import { lockListing } from '../../steps/locks.ts';
 import { recordDecision } from '../../steps/moderation-log.ts';
-import { notifyUsers } from '../../steps/notify.ts';
-import { replayAuction } from '../../steps/replay-auction.ts';
+import { notifyVoidedBidders, replayAuction } from '../../steps/replay-auction.ts';
 
 export default defineTransactionRoute(
   'POST /v1/moderation/bids/:id/void',
@@ -46,9 +45,7 @@ export default defineTransactionRoute(
         .execute();
     }
     await replayAuction(tx, listing);
-    await notifyUsers(tx, [
-      { userId: bid.bidderId, kind: 'bid_voided', refId: listingId, number: listing },
-    ]);
+    await notifyVoidedBidders(tx, listing, [bid.bidderId]);
     return {};
   },
 );

@@ -54,6 +54,19 @@ test('voiding notifies the bid’s owner and the new leader', async () => {
   expect(await getNotificationKinds(bidder)).toEqual(['leading_again', 'outbid']);
 });
 
+test.each([
+  ['listings/:id/hide', 'listing'],
+  ['users/:id/suspend', 'seller'],
+])('%s on the %s notifies each bidder once', async (path, targetName) => {
+  const auction = await createAuctionWithMistypedBid();
+  await setMaxBid(auction.rival, auction.listing, '200000');
+
+  await applyModeration(marketplace, path, auction[targetName]);
+
+  expect(await getNotificationKinds(auction.rival)).toEqual(['bid_voided']);
+  expect(await getNotificationKinds(auction.bidder)).toEqual(['bid_voided', 'outbid']);
+});
+
 test('after every bid is voided, bidding restarts at the starting bid', async () => {
   const { rival, listing } = await createAuctionWithMistypedBid();
   await voidBid(listing, 10_000);
