@@ -17,14 +17,20 @@ const USAGE = `Usage:
 
 async function makeModerator({ db }: Database, typedEmail: string): Promise<void> {
   const email = unwrapResult(parseEmail(typedEmail));
-  const { numUpdatedRows } = await db
+  const account = await db
     .updateTable('users')
     .set({ role: 'moderator' })
     .where('email', '=', email)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n)
+    .returning(['displayName', 'createdAt', 'emailVerified'])
+    .executeTakeFirst();
+  if (!account)
     throw new StartupError(`No account has the e-mail address ${email}. Sign up with it first.`);
-  console.log(`${email} is a moderator.`);
+  const name = JSON.stringify(account.displayName);
+  console.log(`${email} is a moderator. Account: ${name}, created ${account.createdAt}.`);
+  if (!account.emailVerified)
+    console.log(
+      'The address is unconfirmed. If its owner did not create this account, they must reset its password now.',
+    );
 }
 
 async function readImportFile(filePath: string): Promise<Buffer> {

@@ -42,6 +42,14 @@ test('make-moderator gives a signed-in account the role', async () => {
   expect(await user.call('GET /v1/me')).toMatchObject({ role: 'moderator' });
 });
 
+test('make-moderator names the account and reports an unconfirmed address', async () => {
+  const { email, createdAt } = await marketplace.createUser('Test operator');
+
+  const { stdout } = await runCommand(['make-moderator', email]);
+
+  expect(stdout).toContain(`"Test operator", created ${createdAt}.\nThe address is unconfirmed.`);
+});
+
 test('import-sales stores the good rows and lists the bad ones by line', async () => {
   const result = await importSales([
     'RAK,A,18,"2,206,000",2025-12-26',
