@@ -69,6 +69,7 @@ export const moderationTexts = {
     en: 'Return it to the account that sent: {{references, ltr}}',
     ar: 'أعده إلى الحساب الذي أرسل: {{references, ltr}}',
   },
+  chargedBack: { en: 'Charged back', ar: 'ما استرده البنك' },
   dispute_buyer_request: { en: 'The buyer reported a problem.', ar: 'أبلغ المشتري عن مشكلة.' },
   dispute_seller_request: { en: 'The seller reported a problem.', ar: 'أبلغ البائع عن مشكلة.' },
   dispute_transfer_overdue: { en: 'The transfer deadline passed.', ar: 'انتهت مهلة نقل الملكية.' },

@@ -1,4 +1,5 @@
 import type { ModeratedOrder } from '@vanity/core/api/moderation';
+import { isPositive } from '@vanity/core/rules/money';
 import { useState } from 'react';
 import { callApi } from '../../api/client.ts';
 import { usePagedQuery } from '../../api/queries.ts';
@@ -92,7 +93,7 @@ export function BankTransferQueue() {
 }
 
 export function DisputeQueue() {
-  const { translate } = useTranslator();
+  const { translate, formatMoney } = useTranslator();
   const navigation = useAppNavigation();
   return (
     <QueueList
@@ -100,6 +101,12 @@ export function DisputeQueue() {
       renderContent={(order) => (
         <>
           <OrderFacts order={order} />
+          {isPositive(order.chargedBackAmount) && (
+            <DetailRow
+              label={translate('moderation.chargedBack')}
+              value={formatMoney(order.chargedBackAmount)}
+            />
+          )}
           {(['buyer', 'seller'] as const).map((role) => (
             <Text key={role} variant="caption">
               {translate(
