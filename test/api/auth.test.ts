@@ -155,7 +155,7 @@ describe('e-mail and password', () => {
 
   test('a reset of a confirmed address keeps the phone', async () => {
     const user = await marketplace.createUser();
-    await addEmail(marketplace, user, user);
+    await addEmail(marketplace, user, { email: user.email });
     const { phone } = await addPhone(marketplace, user);
 
     expect(await resetPassword(user, 'new-password')).toMatchObject({ phone });

@@ -9,6 +9,7 @@ import {
   importFile,
   listOwnListings,
 } from '../support/spreadsheets.ts';
+import { submitDecision } from '../support/user-actions.ts';
 
 const marketplace = setUpMarketplace();
 
@@ -26,31 +27,28 @@ describe('the export of listings in every state', () => {
 
   beforeAll(async () => {
     dealer = await marketplace.createUser('Test dealer');
-    const publish = (fields) => marketplace.publishListing(dealer, fields);
-    for (const description of DESCRIPTIONS) await publish({ description });
-    await publish({ region: 'sharjah', plateCode: null, price: '499999999.99' });
-    await publish({ type: 'mobile', value: '0501000000' });
-    await publish({ type: 'mobile', value: '447000000000' });
-    await publish({ type: 'landline', value: '447000000000' });
-    await publish({ publish: false, price: null });
-    await publish({ publish: false, saleMode: 'auction' });
+    const publishListing = (fields) => marketplace.publishListing(dealer, fields);
+    for (const description of DESCRIPTIONS) await publishListing({ description });
+    await publishListing({ region: 'sharjah', plateCode: null, price: '499999999.99' });
+    await publishListing({ type: 'mobile', value: '0501000000' });
+    await publishListing({ type: 'mobile', value: '447000000000' });
+    await publishListing({ type: 'landline', value: '447000000000' });
+    await publishListing({ publish: false, price: null });
+    await publishListing({ publish: false, saleMode: 'auction' });
     const auction = await marketplace.publishAuction(dealer, {
       reserve: '20000',
       minIncrement: '0.07',
     });
     await placeBid(await marketplace.createUser(), auction, '10000');
 
-    const expired = await publish({ value: '5', price: '100' });
+    const expired = await publishListing({ value: '5', price: '100' });
     await dealer.call('POST /v1/listings/:id/end', { id: expired.id });
-    const sold = await publish({ value: '5', price: '200' });
+    const sold = await publishListing({ value: '5', price: '200' });
     await dealer.call('POST /v1/listings/:id/mark-sold', { id: sold.id });
-    await publish({ value: '5', price: '300' });
-    await publish({ value: '5', price: '400', publish: false });
+    await publishListing({ value: '5', price: '300' });
+    await publishListing({ value: '5', price: '400', publish: false });
     const moderator = await marketplace.createModerator();
-    await moderator.call('POST /v1/moderation/listings/:id/hide', {
-      id: (await publish()).id,
-      body: { reason: 'Test' },
-    });
+    await submitDecision(moderator, 'listings/:id/hide', await publishListing());
     expect(await countListings(dealer)).toMatchObject({ draft: 3, sold: 1, expired: 1, hidden: 1 });
   });
 

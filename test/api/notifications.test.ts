@@ -33,7 +33,7 @@ async function registerDevice(user, { token = crypto.randomUUID(), outcomes = []
   return token;
 }
 
-async function messageSeller() {
+async function sendMessageToSeller() {
   await sendMessage(buyer, conversation, { text: 'Hello' });
   await marketplace.runDueJobs();
 }
@@ -44,7 +44,7 @@ function getOutcomes(token) {
 
 describe('in-app', () => {
   test('the list is worded in the request language', async () => {
-    await messageSeller();
+    await sendMessageToSeller();
 
     const english = await seller.call('GET /v1/notifications');
     const arabic = await seller.call('GET /v1/notifications', {}, ARABIC_REQUEST);
@@ -59,7 +59,7 @@ describe('in-app', () => {
   });
 
   test('one notification, or all, can be marked read', async () => {
-    await messageSeller();
+    await sendMessageToSeller();
     await placeBid(buyer, listing, '10000');
     const { items } = await seller.call('GET /v1/notifications');
 
@@ -70,7 +70,7 @@ describe('in-app', () => {
   });
 
   test('another user’s notification cannot be marked read', async () => {
-    await messageSeller();
+    await sendMessageToSeller();
     const { items } = await seller.call('GET /v1/notifications');
 
     await buyer.call('POST /v1/notifications/read', { body: { id: items[0].id } });
@@ -84,7 +84,7 @@ describe('in-app', () => {
     const currentSocket = await openLiveSocket(marketplace.url, seller.token);
     await endedSession.call('POST /v1/auth/sign-out');
 
-    await messageSeller();
+    await sendMessageToSeller();
 
     await currentSocket.waitForFrame(({ notification }) => notification?.kind === 'message');
     endedSocket.sendFrame({ type: 'ping' });
@@ -98,7 +98,7 @@ describe('push', () => {
     await updateSettings(seller, { locale: 'ar' });
     const token = await registerDevice(seller);
 
-    await messageSeller();
+    await sendMessageToSeller();
 
     expect(pushSender.getAttempts(token)).toMatchObject([
       { kind: 'message', refId: conversation.id, title: ARABIC_TEXT, body: ARABIC_TEXT },
@@ -109,7 +109,7 @@ describe('push', () => {
     'is retried after the outcome %s until accepted',
     async (outcome) => {
       const token = await registerDevice(seller, { outcomes: [outcome] });
-      await messageSeller();
+      await sendMessageToSeller();
 
       await marketplace.advanceClock(HOUR_MS);
       await marketplace.advanceClock(HOUR_MS);
@@ -123,7 +123,7 @@ describe('push', () => {
     const failingToken = await registerDevice(await signIn(marketplace, seller), {
       outcomes: ['failed'],
     });
-    await messageSeller();
+    await sendMessageToSeller();
 
     await marketplace.advanceClock(HOUR_MS);
 
@@ -133,7 +133,7 @@ describe('push', () => {
 
   test('stops after six failures and keeps the in-app notification', async () => {
     const token = await registerDevice(seller, { outcomes: Array(9).fill('failed') });
-    await messageSeller();
+    await sendMessageToSeller();
 
     for (let hour = 0; hour < 7; hour++) await marketplace.advanceClock(HOUR_MS);
 
@@ -145,10 +145,10 @@ describe('push', () => {
     'the outcome %s deletes the token',
     async (outcome) => {
       const token = await registerDevice(seller, { outcomes: [outcome] });
-      await messageSeller();
+      await sendMessageToSeller();
       await marketplace.advanceClock(HOUR_MS);
 
-      await messageSeller();
+      await sendMessageToSeller();
 
       expect(getOutcomes(token)).toEqual([outcome]);
     },
@@ -159,7 +159,7 @@ describe('push', () => {
     await updateSettings(seller, { mutedPushGroups: ['bids'] });
 
     await placeBid(buyer, listing, '10000');
-    await messageSeller();
+    await sendMessageToSeller();
 
     expect(pushSender.getAttempts(token)).toMatchObject([{ kind: 'message' }]);
     expect(await getNotificationKinds(seller)).toEqual(['message', 'bid']);
@@ -167,7 +167,7 @@ describe('push', () => {
 
   test('sign-out stops a pending retry', async () => {
     const token = await registerDevice(seller, { outcomes: ['failed'] });
-    await messageSeller();
+    await sendMessageToSeller();
 
     await seller.call('POST /v1/auth/sign-out');
     await marketplace.advanceClock(HOUR_MS);

@@ -8,6 +8,7 @@ import {
 } from '../support/marketplace.ts';
 import { confirmTransfer, getBalance, getOutcomes } from '../support/payments.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
+import { getProfile } from '../support/user-actions.ts';
 
 const marketplace = setUpMarketplace();
 
@@ -113,7 +114,6 @@ test('the order list pages through purchases and sales, newest first', async () 
 describe('a rating', () => {
   const rateSeller = (user, order, stars) =>
     user.call('POST /v1/orders/:id/rating', { id: order.id, body: { stars } });
-  const getProfile = ({ id }) => marketplace.guest.call('GET /v1/users/:id', { id });
 
   test('updates the seller’s count and average, also with a concurrent one', async () => {
     const { seller, buyer, order } = await marketplace.createCompletedSale();
@@ -127,7 +127,10 @@ describe('a rating', () => {
 
     await Promise.all([rateSeller(buyer, order, 4), rateSeller(otherBuyer, otherOrder, 1)]);
 
-    expect(await getProfile(seller)).toMatchObject({ ratingCount: 2, ratingAvg: '2.50' });
+    expect(await getProfile(marketplace.guest, seller)).toMatchObject({
+      ratingCount: 2,
+      ratingAvg: '2.50',
+    });
   });
 
   test('is accepted once for an order', async () => {
@@ -136,7 +139,10 @@ describe('a rating', () => {
     const outcomes = await getOutcomes([1, 2].map(() => rateSeller(buyer, order, 4)));
 
     expect(outcomes).toEqual(['already_rated', 'ok']);
-    expect(await getProfile(seller)).toMatchObject({ ratingCount: 1, ratingAvg: '4.00' });
+    expect(await getProfile(marketplace.guest, seller)).toMatchObject({
+      ratingCount: 1,
+      ratingAvg: '4.00',
+    });
   });
 
   test('by the seller is refused', async () => {

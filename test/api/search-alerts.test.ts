@@ -13,6 +13,7 @@ import {
   toSearchQuery,
 } from '../support/search-model.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
+import { editListing } from '../support/user-actions.ts';
 
 const marketplace = setUpMarketplace();
 let seller;
@@ -28,7 +29,6 @@ beforeEach(async () => {
 const saveSearch = (savedQuery, user = buyer) =>
   user.call('POST /v1/wishlist', { body: { savedQuery } });
 const publishListing = (fields) => marketplace.publishListing(seller, fields);
-const editListing = ({ id }, body) => seller.call('PATCH /v1/listings/:id', { id, body });
 
 /** Fixes the publication time, which through the API would depend on the machine's speed. */
 function publishDraftAt(id, time) {
@@ -87,7 +87,7 @@ test('a draft alerts only when it is published', async () => {
   const draft = await publishListing({ publish: false });
   expect(await listAlertsAfter(MINUTE_MS)).toHaveLength(0);
 
-  await editListing(draft, { publish: true });
+  await editListing(seller, draft, { publish: true });
 
   expect(await listAlertsAfter(0)).toHaveLength(1);
 });
@@ -106,10 +106,10 @@ test('a relisted match alerts again', async () => {
 test('a price drop alerts only when it enters the price range', async () => {
   const listing = await publishListing({ price: '9000' });
   await saveSearch({ maxPrice: '5000' });
-  await editListing(listing, { price: '5000.01' });
+  await editListing(seller, listing, { price: '5000.01' });
   expect(await listAlertsAfter(MINUTE_MS)).toHaveLength(0);
 
-  await editListing(listing, { price: '5000' });
+  await editListing(seller, listing, { price: '5000' });
 
   expect(await listAlertsAfter(0)).toHaveLength(1);
 });
@@ -118,7 +118,7 @@ test('a price drop within the price range sends no alert', async () => {
   const listing = await publishListing({ price: '5000' });
   await saveSearch({ maxPrice: '5000' });
 
-  await editListing(listing, { price: '4000' });
+  await editListing(seller, listing, { price: '4000' });
 
   expect(await listAlertsAfter(0)).toEqual([]);
 });
@@ -128,8 +128,8 @@ test('a price that leaves the range and returns alerts only once', async () => {
   const listing = await publishListing({ price: '5000' });
   const firstAlerts = await listAlertsAfter(MINUTE_MS);
 
-  await editListing(listing, { price: '9000' });
-  await editListing(listing, { price: '4000' });
+  await editListing(seller, listing, { price: '9000' });
+  await editListing(seller, listing, { price: '4000' });
 
   expect(firstAlerts).toHaveLength(1);
   expect(await listAlertsAfter(0)).toEqual(firstAlerts);

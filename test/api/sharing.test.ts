@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { getListing, placeBid } from '../support/marketplace.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
+import { submitDecision } from '../support/user-actions.ts';
 
 const webAppDirectory = await mkdtemp(path.join(tmpdir(), 'vanity-web-'));
 await writeFile(path.join(webAppDirectory, 'index.html'), '<html><head></head></html>');
@@ -35,10 +36,7 @@ async function fetchImage(listing) {
 async function createHiddenListing() {
   const listing = await marketplace.publishListing(seller);
   const moderator = await marketplace.createModerator();
-  await moderator.call('POST /v1/moderation/listings/:id/hide', {
-    id: listing.id,
-    body: { reason: 'Not the owner' },
-  });
+  await submitDecision(moderator, 'listings/:id/hide', listing);
   return listing;
 }
 

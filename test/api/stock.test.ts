@@ -157,14 +157,17 @@ describe('a bulk action', () => {
 });
 
 describe('a reprice with an Idempotency-Key', () => {
-  const reprice = () =>
+  const repriceDrafts = () =>
     applyBulkAction({ action: 'reprice', percent: '10', filter: { status: 'draft' } }, 'key');
   beforeEach(async () => {
     await importFile(dealer, buildPlatesCsv('A', TWO_CHUNK_ROW_COUNT));
   });
 
   test('applies once, however it is repeated', async () => {
-    const results = [...(await Promise.all([reprice(), reprice()])), await reprice()];
+    const results = [
+      ...(await Promise.all([repriceDrafts(), repriceDrafts()])),
+      await repriceDrafts(),
+    ];
 
     expect(results.map(({ changedCount }) => changedCount)).toEqual(
       Array(3).fill(TWO_CHUNK_ROW_COUNT),
@@ -185,11 +188,11 @@ describe('a reprice with an Idempotency-Key', () => {
     await pool.query(
       `ALTER TABLE listings ADD CONSTRAINT last_row_fails CHECK (id <> '${id}' OR price = 1000)`,
     );
-    await getRefusal(reprice());
+    await getRefusal(repriceDrafts());
     await pool.query('ALTER TABLE listings DROP CONSTRAINT last_row_fails');
     expect(await findDistinctPrices()).toEqual(['1000.00', '1100.00']);
 
-    await reprice();
+    await repriceDrafts();
 
     expect(await findDistinctPrices()).toEqual(['1100.00']);
   });

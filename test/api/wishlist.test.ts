@@ -2,6 +2,7 @@ import { MAX_SAVED_SEARCHES } from '@vanity/core/rules/limits';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { getRefusal } from '../support/marketplace.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
+import { submitDecision } from '../support/user-actions.ts';
 
 const marketplace = setUpMarketplace();
 let seller;
@@ -41,10 +42,7 @@ test('a hidden listing is left out of the wishlist', async () => {
   const { listingId } = await saveNewListing();
   const moderator = await marketplace.createModerator();
 
-  await moderator.call('POST /v1/moderation/listings/:id/hide', {
-    id: listingId,
-    body: { reason: 'Fake listing' },
-  });
+  await submitDecision(moderator, 'listings/:id/hide', { id: listingId });
 
   expect(await listItems()).toEqual([]);
 });

@@ -47,10 +47,10 @@ test.each([
   ['STRIPE_SECRET_KEY', 'pk_live_publishable'],
   ['ANDROID_CERTIFICATE_FINGERPRINTS', '12:34'],
 ])('%s=%s is refused by name, without quoting the value', (name, value) => {
-  const parse = () => parseWith({ [name]: value });
+  const parseInvalidValue = () => parseWith({ [name]: value });
 
-  expect(parse).toThrow(`${name} is invalid.`);
-  expect(parse).not.toThrow(value);
+  expect(parseInvalidValue).toThrow(`${name} is invalid.`);
+  expect(parseInvalidValue).not.toThrow(value);
 });
 
 test.each(Object.keys(ADAPTER_VARIABLES))('an adapter without %s is refused', (name) => {

@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { buyListing, getRefusal, placeBid, setMaxBid } from '../support/marketplace.ts';
 import { SELLER_IBAN } from '../support/payments.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
+import { addEmail, editListing, openConversation, sendOffer } from '../support/user-actions.ts';
 
 const MOBILE = { type: 'mobile', value: '0507777777', plateCode: null, region: null };
 
@@ -12,20 +13,16 @@ describe('with a verified contact required', () => {
   const marketplace = setUpMarketplace({ settings: { requiresVerifiedContact: true } });
   let seller;
 
-  async function verifyEmail({ call, email }) {
-    await call('POST /v1/me/email/request-code', { body: { email } });
-    const code = await marketplace.codeSender.findLastCode(email);
-    await call('PUT /v1/me/email', { body: { email, code } });
-  }
+  const verifyEmail = (user) => addEmail(marketplace, user, { email: user.email });
 
-  async function sendOffer({ call }, listing) {
-    const { id } = await call('POST /v1/listings/:id/conversation', { id: listing.id });
-    return call('POST /v1/conversations/:id/messages', { id, body: { offerAmount: '9000' } });
+  async function sendOfferOnNewListing(user) {
+    const listing = await marketplace.publishListing(seller);
+    return sendOffer(user, await openConversation(user, listing));
   }
 
   async function publishDraft(user) {
-    const { id } = await marketplace.publishListing(user, { publish: false });
-    return user.call('PATCH /v1/listings/:id', { id, body: { publish: true } });
+    const draft = await marketplace.publishListing(user, { publish: false });
+    return editListing(user, draft, { publish: true });
   }
 
   beforeAll(async () => {
@@ -42,7 +39,7 @@ describe('with a verified contact required', () => {
       async (user) => setMaxBid(user, await marketplace.publishAuction(seller), '20000'),
     ],
     ['a purchase', async (user) => buyListing(user, await marketplace.publishListing(seller))],
-    ['an offer', async (user) => sendOffer(user, await marketplace.publishListing(seller))],
+    ['an offer', sendOfferOnNewListing],
   ])('%s is refused until the e-mail address is confirmed', async (_name, performAction) => {
     const user = await marketplace.createUser();
     expect(await getRefusal(performAction(user))).toMatchObject({ code: 'verification_required' });

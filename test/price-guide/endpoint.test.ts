@@ -8,6 +8,7 @@ import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'v
 import { buyListing, getRefusal } from '../support/marketplace.ts';
 import { setUpMarketplace } from '../support/set-up-marketplace.ts';
 import { createPlate, generateSales, getRelativeError, getTruePrice } from './synthetic-sales.ts';
+import { submitDecision } from '../support/user-actions.ts';
 
 const PLATE = createPlate('4754');
 const marketplace = setUpMarketplace();
@@ -150,10 +151,7 @@ describe('orders', () => {
     await marketplace.advanceClock(HOUR_MS);
     const moderator = await marketplace.createModerator();
 
-    await moderator.call('POST /v1/moderation/listings/:id/hide', {
-      id: listing.id,
-      body: { reason: 'Staged sale' },
-    });
+    await submitDecision(moderator, 'listings/:id/hide', listing);
 
     expect(await getComparableValues(number)).not.toContain(number.value);
   });

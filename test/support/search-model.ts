@@ -13,13 +13,13 @@ const PRICES = '2.00 250.00 250.01 999.99 1000.00 4000.00 70000.50 4096000.00 50
 
 const createString = (characters, minLength, maxLength) =>
   fc.string({ unit: fc.constantFrom(...characters), minLength, maxLength, size: 'max' });
-const concatenate = (...parts) => fc.tuple(...parts).map((strings) => strings.join(''));
+const concatenateStrings = (...parts) => fc.tuple(...parts).map((strings) => strings.join(''));
 const makeRare = (arbitrary) =>
   fc.oneof({ arbitrary: fc.constant(undefined), weight: 9 }, { arbitrary, weight: 1 });
 
 const price = fc.constantFrom(...PRICES.split(' '));
 const region = fc.constantFrom('dubai', 'sharjah');
-const plateValue = concatenate(fc.constantFrom('1', '5', '7'), createString('0157', 0, 4));
+const plateValue = concatenateStrings(fc.constantFrom('1', '5', '7'), createString('0157', 0, 4));
 const plate = fc.record({
   type: fc.constant('plate'),
   value: plateValue,
@@ -29,8 +29,8 @@ const plate = fc.record({
 const phone = fc.record({
   type: fc.constantFrom('mobile', 'landline'),
   value: fc.oneof(
-    concatenate(fc.constantFrom('050', '055', '04'), createString('0157', 7, 7)),
-    concatenate(fc.constantFrom('050', '055', '04'), createString('0777', 7, 7)),
+    concatenateStrings(fc.constantFrom('050', '055', '04'), createString('0157', 7, 7)),
+    concatenateStrings(fc.constantFrom('050', '055', '04'), createString('0777', 7, 7)),
     createString('0123456789', 7, 15),
   ),
   plateCode: fc.constant(null),
@@ -49,7 +49,7 @@ const term = fc.oneof(
     mask: createString('057?XYZ***', 2, 7).filter((mask) => /[^*]/.test(mask) && /\D/.test(mask)),
   }),
   fc.record({
-    mask: concatenate(
+    mask: concatenateStrings(
       fc.constantFrom('', '050', '05077', '1', '7?7', 'XXYY'),
       fc.constant('*'),
       createString('0777?', 1, 8),

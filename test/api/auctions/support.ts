@@ -3,6 +3,7 @@ import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 import { openLiveSocket } from '../../support/live-socket.ts';
 import { getListing, getNotificationKinds } from '../../support/marketplace.ts';
+import { submitDecision } from '../../support/user-actions.ts';
 
 export function createUsers(marketplace, count) {
   return Promise.all(Array.from({ length: count }, () => marketplace.createUser()));
@@ -43,9 +44,8 @@ export async function countNotifications(user, expectedKind) {
 }
 
 /** Calls `POST /v1/moderation/${path}` as a new moderator. */
-export async function applyModeration(marketplace, path, { id }) {
-  const moderator = await marketplace.createModerator();
-  return moderator.call(`POST /v1/moderation/${path}`, { id, body: { reason: 'Test reason' } });
+export async function applyModeration(marketplace, path, target) {
+  return submitDecision(await marketplace.createModerator(), path, target);
 }
 
 /** Holds a row's lock, as a long transaction would. */

@@ -103,11 +103,10 @@ describe('a payout', () => {
 
   test('waits while the seller is suspended', async () => {
     const { seller, moderator, findPayout } = await createDuePayout();
-    const request = { id: seller.id, body: { reason: 'Test decision' } };
 
-    await moderator.call('POST /v1/moderation/users/:id/suspend', request);
+    await submitDecision(moderator, 'users/:id/suspend', seller);
     expect(await findPayout()).toBeUndefined();
-    await moderator.call('POST /v1/moderation/users/:id/restore', request);
+    await submitDecision(moderator, 'users/:id/restore', seller);
     expect(await findPayout()).toMatchObject({ amount: '10000.00' });
   });
 

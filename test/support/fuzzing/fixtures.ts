@@ -3,6 +3,7 @@ import { hash } from '@node-rs/argon2';
 import { createSessionToken } from '@vanity/server/db/sessions';
 import sharp from 'sharp';
 import { buyListing, PASSWORD, placeBid } from '../marketplace.ts';
+import { createFileForm } from '../user-actions.ts';
 
 const PHOTO = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
   .jpeg()
@@ -66,9 +67,7 @@ async function insertUser({ db, context, connectUser }, role) {
 }
 
 function uploadPhoto(user, key) {
-  const body = new FormData();
-  body.append('file', new Blob([PHOTO]), 'photo.jpg');
-  return user.call(key, { body });
+  return user.call(key, { body: createFileForm(PHOTO) });
 }
 
 async function createOrder(marketplace, key, { seller, buyer }) {
