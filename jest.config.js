@@ -16,6 +16,8 @@ export default {
   globalTeardown: './test/native/stop-server.js',
   testTimeout: 120_000,
   maxWorkers: 2,
+  // Idle HTTP connections and the cache writer take a few seconds to finish.
+  workerGracefulExitTimeout: 10_000,
   projects: Object.entries({ ios: iosPreset, android: androidPreset }).map(
     ([platform, preset]) => ({
       preset: `jest-expo/${platform}`,

@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{core,server,entry}/**/*.test.ts', 'test/**/*.test.ts'],
     setupFiles: ['test/support/property-seed.ts'],
+    reporters: 'dot',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

@@ -72,6 +72,7 @@ test('a 1,200,000 sale goes from bank transfer to payout', async ({
     await sellerApp.sheet.fillField('order.accountName', 'Paid-out seller');
     await sellerApp.sheet.pressButton('common.save');
     await sellerApp.submitSheet({ 'account.password': PASSWORD }, 'account.signIn');
+    await expect(sellerApp.getButton('earnings.changeIban')).toBeVisible();
   });
 
   await test.step('a moderator records the payout after the delay', async () => {

@@ -44,16 +44,18 @@ test('every screen passes axe, and its controls suit a keyboard and a thumb', as
 }) => {
   test.slow();
   const scenarios = await createScreenScenarios(filledMarketplace);
+  const appsByUser = new Map();
   for (const [name, { path, user, expectedKey, expectedText }] of Object.entries(scenarios)) {
     await test.step(name, async () => {
-      const app = await openApp(user, path, { serverUrl: filledMarketplace.url });
+      if (appsByUser.has(user)) await appsByUser.get(user).page.goto(path);
+      else appsByUser.set(user, await openApp(user, path, { serverUrl: filledMarketplace.url }));
+      const app = appsByUser.get(user);
       const content = expectedKey ? app.getText(expectedKey) : app.getLiteralText(expectedText);
       await expect(content.first()).toBeVisible();
 
       expect.soft(await findSeriousViolations(app.page), name).toEqual([]);
       expect.soft(await findUnusableControls(app.page), name).toEqual([]);
       await expect.soft(app.getLiteralText(/\{\{|undefined|NaN/), name).toHaveCount(0);
-      await app.page.context().close();
     });
   }
 });
