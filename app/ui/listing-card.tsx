@@ -109,7 +109,7 @@ export const ListingCard = memo(function ListingCard({ listing, isCompact, badge
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   compactCard: { padding: 10 },
-  details: { minHeight: 24, marginTop: 'auto', paddingEnd: 30 },
+  details: { minHeight: 24, marginTop: 'auto', paddingEnd: 26 },
   // The heart is a sibling of the card, since a button inside a button is not accessible.
   heart: { position: 'absolute', end: 4, bottom: 5 },
   compactHeart: { end: 0, bottom: 1 },

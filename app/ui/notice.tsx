@@ -19,7 +19,7 @@ export function Tag({
   return (
     <Row gap={4} style={[styles.tag, { backgroundColor: palette[`${tone}Background`] }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="label" color={tone} numberOfLines={1}>
+      <Text variant="label" color={tone}>
         {label}
       </Text>
     </Row>

@@ -4,6 +4,9 @@ import { useTranslator } from '../state/preferences.ts';
 import { getTextAlign } from './direction.tsx';
 import { FONTS, usePalette, type ColorName } from './theme.ts';
 
+/** Large text grows less than body text, so that a price in the millions stays on one line. */
+const MAX_LARGE_TEXT_SCALE = 1.4;
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
@@ -21,7 +24,14 @@ export function Text({ variant = 'body', color, align = 'start', fills, style, .
     writingDirection: isRightToLeft ? 'rtl' : 'ltr',
     ...(fills ? { flex: 1 } : { flexShrink: 1 }),
   } as const;
-  return <NativeText {...props} style={[variants[variant], appearance, style]} />;
+  const isLarge = variant === 'display' || variant === 'title';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isLarge ? MAX_LARGE_TEXT_SCALE : undefined}
+      {...props}
+      style={[variants[variant], appearance, style]}
+    />
+  );
 }
 
 /** Text that a user wrote. It keeps its own direction, and its numbers keep their digit order. */

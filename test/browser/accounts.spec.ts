@@ -126,3 +126,30 @@ test('a deleted account is signed out', async ({ marketplace, openApp }) => {
     refusal: { code: 'invalid_credentials' },
   });
 });
+
+test('a phone is added to the account with its code', async ({ marketplace, openApp }) => {
+  const user = await marketplace.createUser();
+  const phone = generatePhone();
+  const app = await openApp(user, '/settings');
+  await app.getText('account.phone').click();
+  await app.sheet.fillField('account.phone', phone);
+  await app.sheet.pressButton('account.sendCode');
+  await expect(app.sheet.getField('account.code')).toBeVisible();
+
+  const code = await marketplace.codeSender.findLastCode(phone);
+  await app.submitSheet({ 'account.code': code }, 'common.save');
+
+  expect((await user.call('GET /v1/me')).phone).toBe(phone);
+});
+
+test('the privacy and notification switches are saved', async ({ marketplace, openApp }) => {
+  const user = await marketplace.createUser();
+  const app = await openApp(user, '/settings');
+
+  for (const key of ['settings.hideLastSeen', 'settings.push_bids', 'settings.push_messages'])
+    await app.getByRole('switch', key).click();
+
+  await expect
+    .poll(() => user.call('GET /v1/me'))
+    .toMatchObject({ hideLastSeen: true, mutedPushGroups: ['bids', 'messages'] });
+});

@@ -1,4 +1,4 @@
-import { getListing } from '../support/marketplace.ts';
+import { getListing, placeBid } from '../support/marketplace.ts';
 import { createChat } from '../support/user-actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -31,4 +31,17 @@ test('blocking a person makes their thread read-only', async ({ marketplace, ope
   await app.pressButton('common.back');
 
   await expect(app.getText('refusal.recipient_unavailable')).toBeVisible();
+});
+
+test('a moderator voids a bid from the history', async ({ marketplace, openApp }) => {
+  const auction = await marketplace.publishAuction(await marketplace.createUser());
+  for (const amount of ['10000', '100000'])
+    await placeBid(await marketplace.createUser(), auction, amount);
+  const app = await openApp(await marketplace.createModerator(), `/listings/${auction.id}/bids`);
+
+  await app.getButton('moderation.void_bid').first().click();
+  await app.submitSheet({ 'moderation.reason': 'A typing mistake.' });
+
+  await expect(app.getTestElements('bid-row')).toHaveCount(1);
+  expect((await getListing(marketplace.guest, auction)).minNextBid).toBe('10100.00');
 });

@@ -1,29 +1,44 @@
-import type { BodyInput } from '@vanity/core/api/endpoints';
+import { useMutation } from '@tanstack/react-query';
+import type { User } from '@vanity/core/api/accounts';
 import { CONTACT_MODES } from '@vanity/core/rules/accounts';
 import { PUSH_GROUPS } from '@vanity/core/rules/notifications';
 import { updateCurrentUser } from '../../api/auth.ts';
-import { callApi } from '../../api/client.ts';
+import { callApi, toRefusal } from '../../api/client.ts';
 import { useConfig } from '../../api/queries.ts';
-import { useAction } from '../../api/use-action.ts';
+import { queryClient } from '../../api/query-client.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useTranslator } from '../../state/preferences.ts';
 import type { CurrentUser } from '../../state/session.ts';
 import { Section } from '../../ui/layout.tsx';
 import { Menu, MenuRow, SwitchRow } from '../../ui/menu-row.tsx';
-import { RefusalNotice } from '../../ui/refusal-notice.tsx';
+import { FieldError } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 
-function useUpdateAction() {
-  return useAction(
-    (attempt, body: BodyInput<'PATCH /v1/me'>) => callApi('PATCH /v1/me', { ...attempt, body }),
-    updateCurrentUser,
-  );
+type Preferences = Pick<User, 'contactMode' | 'hideLastSeen' | 'mutedPushGroups'>;
+
+/** Shows a change at once, and saves changes in order so that a quick second one keeps the first. */
+function usePreferences(user: CurrentUser) {
+  const { mutate, isPending, variables, error } = useMutation({
+    scope: { id: 'preferences' },
+    mutationFn: (body: Partial<Preferences>) => callApi('PATCH /v1/me', { body }),
+    onSuccess: (updatedUser) => {
+      updateCurrentUser(updatedUser);
+      void queryClient.invalidateQueries();
+    },
+  });
+  const pendingChanges = isPending ? variables : {};
+  return {
+    ...user,
+    ...pendingChanges,
+    refusal: toRefusal(error),
+    saveChanges: (changes: Partial<Preferences>) => mutate({ ...pendingChanges, ...changes }),
+  };
 }
 
 export function PrivacySettings({ user }: { user: CurrentUser }) {
   const { translate } = useTranslator();
   const navigation = useAppNavigation();
-  const action = useUpdateAction();
+  const { contactMode: selectedMode, hideLastSeen, refusal, saveChanges } = usePreferences(user);
   const canHavePhone = useConfig()?.hasSms || user.phone !== null;
   return (
     <Section title={translate('settings.privacy')}>
@@ -35,18 +50,18 @@ export function PrivacySettings({ user }: { user: CurrentUser }) {
               key={contactMode}
               label={translate(`settings.${contactMode}`)}
               detail={translate(`settings.${contactMode}_detail`)}
-              isSelected={user.contactMode === contactMode}
-              onPress={() => action.run({ contactMode })}
+              isSelected={selectedMode === contactMode}
+              onPress={() => saveChanges({ contactMode })}
             />
           ),
         )}
       </Menu>
-      <RefusalNotice action={action} />
+      <FieldError refusal={refusal} />
       <Menu>
         <SwitchRow
           label={translate('settings.hideLastSeen')}
-          isOn={user.hideLastSeen}
-          onChange={(hideLastSeen) => action.run({ hideLastSeen })}
+          isOn={hideLastSeen}
+          onChange={(hideLastSeen) => saveChanges({ hideLastSeen })}
         />
         <MenuRow
           label={translate('settings.blockedPeople')}
@@ -57,9 +72,9 @@ export function PrivacySettings({ user }: { user: CurrentUser }) {
   );
 }
 
-export function PushSettings({ user: { mutedPushGroups } }: { user: CurrentUser }) {
+export function PushSettings({ user }: { user: CurrentUser }) {
   const { translate } = useTranslator();
-  const action = useUpdateAction();
+  const { mutedPushGroups, refusal, saveChanges } = usePreferences(user);
   if (!useConfig()?.hasPush) return null;
   return (
     <Section title={translate('settings.push')}>
@@ -71,7 +86,7 @@ export function PushSettings({ user: { mutedPushGroups } }: { user: CurrentUser 
             label={translate(`settings.push_${group}`)}
             isOn={!mutedPushGroups.includes(group)}
             onChange={(isOn) =>
-              action.run({
+              saveChanges({
                 mutedPushGroups: isOn
                   ? mutedPushGroups.filter((muted) => muted !== group)
                   : [...mutedPushGroups, group],
@@ -80,7 +95,7 @@ export function PushSettings({ user: { mutedPushGroups } }: { user: CurrentUser 
           />
         ))}
       </Menu>
-      <RefusalNotice action={action} />
+      <FieldError refusal={refusal} />
     </Section>
   );
 }
