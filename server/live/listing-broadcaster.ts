@@ -6,9 +6,9 @@ import { loadListingFrame } from './listing-frame.ts';
 import { throttleTask } from './throttle.ts';
 
 const MIN_FRAME_INTERVAL_MS = 100;
-const MIN_RELOAD_INTERVAL_MS = 10;
+const MIN_RELOAD_INTERVAL_MS = 4;
 const RETRY_DELAY_MS = 1000;
-const SOCKETS_PER_YIELD = 250;
+const SOCKETS_PER_YIELD = 64;
 
 interface WatchedListing {
   /** The last frame that each watcher was sent. */
