@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
-  icon: '../shared/assets/icon.png',
+  icon: '../common/assets/icon.png',
   locales: { ar: './locales/ar.json' },
   ios: {
     bundleIdentifier: env.IOS_BUNDLE_ID ?? DEVELOPMENT_IDENTIFIER,
@@ -61,8 +61,8 @@ const config: ExpoConfig = {
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: '../shared/assets/mark.png',
-      monochromeImage: '../shared/assets/mark.png',
+      foregroundImage: '../common/assets/mark.png',
+      monochromeImage: '../common/assets/mark.png',
       backgroundColor: NAVY,
     },
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
@@ -78,11 +78,11 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-notifications',
-      { icon: '../shared/assets/mark.png', color: NAVY, defaultChannel: 'default' },
+      { icon: '../common/assets/mark.png', color: NAVY, defaultChannel: 'default' },
     ],
     [
       'expo-splash-screen',
-      { image: '../shared/assets/mark.png', imageWidth: 240, backgroundColor: NAVY },
+      { image: '../common/assets/mark.png', imageWidth: 240, backgroundColor: NAVY },
     ],
   ],
   extra: { eas: { projectId: env.EAS_PROJECT_ID } },

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import type { Device } from '@vanity/app/device';
 import type { Locale } from '@vanity/core/locales/catalog';
-import { createRaygunReporter } from '@vanity/entry-shared/raygun-reporter';
+import { createRaygunReporter } from '@vanity/entry-common/raygun-reporter';
 import { reloadAppAsync } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 import { I18nManager, Share } from 'react-native';

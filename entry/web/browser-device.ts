@@ -1,5 +1,5 @@
 import type { Device, KeyValueStorage, PaymentPageProps } from '@vanity/app/device';
-import { createRaygunReporter } from '@vanity/entry-shared/raygun-reporter';
+import { createRaygunReporter } from '@vanity/entry-common/raygun-reporter';
 import { useEffect } from 'react';
 import { browserFiles } from './browser-files.ts';
 import { DateTimePicker } from './date-time-picker.tsx';

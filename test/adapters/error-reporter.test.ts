@@ -1,6 +1,6 @@
 import { hostname } from 'node:os';
 import { createRaygunErrorReporter } from '@vanity/entry-server/adapters/raygun-error-reporter';
-import { createRaygunReporter } from '@vanity/entry-shared/raygun-reporter';
+import { createRaygunReporter } from '@vanity/entry-common/raygun-reporter';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { getRefusal, startMarketplace } from '../support/marketplace.ts';
 import { startLocalService } from '../support/services/local-service.ts';

@@ -35,7 +35,7 @@ beforeAll(async () => {
     'phone/app.config.ts',
     'phone/package.json',
     'phone/locales',
-    'shared/assets',
+    'common/assets',
   ])
     await cp(path.join(PROJECT_DIRECTORY, 'entry', name), path.join(entryDirectory, name), {
       recursive: true,

@@ -1,4 +1,4 @@
-import { createReportLimiter } from '@vanity/entry-shared/report-limiter';
+import { createReportLimiter } from '@vanity/entry-common/report-limiter';
 import type { ErrorReporter } from '@vanity/server/ports';
 import { Client } from 'raygun';
 
