@@ -61,7 +61,7 @@ export function PrivacySettings({ user }: { user: CurrentUser }) {
         <SwitchRow
           label={translate('settings.hideLastSeen')}
           isOn={hideLastSeen}
-          onChange={(hideLastSeen) => saveChanges({ hideLastSeen })}
+          onChange={(isOn) => saveChanges({ hideLastSeen: isOn })}
         />
         <MenuRow
           label={translate('settings.blockedPeople')}
